@@ -1,16 +1,20 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system"
 
+import { MIN_FREE_DISK_BYTES } from "@/lib/media/captureLimits"
 import { DiskFullError } from "@/lib/media/diskFullError"
 import type { FileStore } from "@/lib/services"
 
-const DISK_FULL_THRESHOLD_BYTES = 16 * 1024 * 1024
+/** For writers that do not report a full disk, such as the recorder and Android's JPEG encoder. */
+export function assertFreeDiskSpace(requiredBytes = MIN_FREE_DISK_BYTES): void {
+  if (Paths.availableDiskSpace < requiredBytes) throw new DiskFullError()
+}
 
 /** iOS reports ENOSPC only as localised text, so the free space after a failure identifies it. */
 export async function detectDiskFull<Result>(write: () => Result): Promise<Awaited<Result>> {
   try {
     return await write()
   } catch (error) {
-    const isDiskFull = Paths.availableDiskSpace < DISK_FULL_THRESHOLD_BYTES
+    const isDiskFull = Paths.availableDiskSpace < MIN_FREE_DISK_BYTES
     throw isDiskFull ? new DiskFullError({ cause: error }) : error
   }
 }
