@@ -1,0 +1,67 @@
+import { getHeaders, readResponse, type ApiOptions } from "@/lib/api/client"
+import { ApiError, type ApiErrorCode } from "@/lib/api/errors"
+import { runWithTimeout } from "@/lib/api/timeout"
+import type { TransferRequest, UploadRequest } from "@/lib/services"
+
+export interface TransferOptions {
+  /** Such as "/media". */
+  endpoint: string
+  /** Relative to the document directory. */
+  path: string
+  signal?: AbortSignal
+  onProgress?: TransferRequest["onProgress"]
+}
+
+/** File transfers with the account's headers. They time out after 15 s without progress. */
+export interface TransferClient {
+  /** Resolves with the response's JSON. */
+  upload(options: TransferOptions & Pick<UploadRequest, "mimeType" | "fields">): Promise<unknown>
+  download(options: TransferOptions): Promise<void>
+}
+
+/** A failed download has no body to take the code from. */
+const DOWNLOAD_ERROR_CODES: Record<number, ApiErrorCode> = {
+  401: "unauthorized",
+  404: "not_found",
+  429: "rate_limited",
+  500: "internal_error",
+  503: "service_unavailable",
+}
+
+export function createTransferClient(apiOptions: ApiOptions): TransferClient {
+  const { apiUrl, transfer } = apiOptions.services
+
+  function runTransfer<Result>(
+    { endpoint, path, signal, onProgress }: TransferOptions,
+    start: (request: TransferRequest) => Promise<Result>
+  ): Promise<Result> {
+    return runWithTimeout([signal, apiOptions.signal], (transferSignal, restartTimeout) =>
+      start({
+        url: apiUrl.replace(/\/$/, "") + endpoint,
+        path,
+        headers: getHeaders(apiOptions),
+        signal: transferSignal,
+        onProgress(transferredBytes, totalBytes) {
+          restartTimeout()
+          onProgress?.(transferredBytes, totalBytes)
+        },
+      })
+    )
+  }
+
+  return {
+    async upload({ mimeType, fields, ...options }) {
+      const { status, body } = await runTransfer(options, request =>
+        transfer.upload({ ...request, mimeType, fields })
+      )
+      return readResponse(apiOptions, status, body)
+    },
+
+    async download(options) {
+      const { status } = await runTransfer(options, request => transfer.download(request))
+      if (status !== 200) {
+        throw new ApiError(DOWNLOAD_ERROR_CODES[status] ?? "unexpected_response", status)
+      }
+    },
+  }
+}
