@@ -1,0 +1,28 @@
+import { Injectable, type CanActivate, type ExecutionContext } from "@nestjs/common"
+import { Reflector } from "@nestjs/core"
+import { ApiError } from "../common/api-error.js"
+import { Database } from "../database/database.js"
+import { hashSecret } from "./secrets.js"
+import { Public, type SessionRequest } from "./session.js"
+import { getSessionAccount } from "./sessions.repository.js"
+
+@Injectable()
+export class AuthGuard implements CanActivate {
+  constructor(
+    private readonly reflector: Reflector,
+    private readonly database: Database
+  ) {}
+
+  async canActivate(context: ExecutionContext): Promise<boolean> {
+    if (this.reflector.get(Public, context.getHandler())) return true
+
+    const request = context.switchToHttp().getRequest<SessionRequest>()
+    const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1]
+    if (!token) throw new ApiError("unauthorized", "Authorization: a bearer token is required")
+
+    const tokenHash = hashSecret(token)
+    const { user } = await getSessionAccount(this.database.orm, tokenHash)
+    request.session = { ownerId: user.id, tokenHash }
+    return true
+  }
+}

@@ -1,0 +1,7 @@
+import { Module } from "@nestjs/common"
+import { MailModule } from "../mail/mail.module.js"
+import { AuthController } from "./auth.controller.js"
+import { AuthService } from "./auth.service.js"
+
+@Module({ imports: [MailModule], controllers: [AuthController], providers: [AuthService] })
+export class AuthModule {}

@@ -1,0 +1,66 @@
+import { Injectable } from "@nestjs/common"
+import { eq, sql } from "drizzle-orm"
+import { ApiError } from "../common/api-error.js"
+import { Database, type Connection } from "../database/database.js"
+import { prepareQuery } from "../database/prepare-query.js"
+import { users } from "../database/schema.js"
+import { CHANGE_CHANNEL } from "./change-channel.js"
+
+const lockAccount = prepareQuery(connection =>
+  connection
+    .select({ lastChangeTimestamp: users.lastChangeTimestamp })
+    .from(users)
+    .where(eq(users.id, sql.placeholder("ownerId")))
+    .for("no key update")
+)
+
+const publishChanges = prepareQuery(connection =>
+  connection
+    .update(users)
+    .set({ lastChangeTimestamp: sql`${sql.placeholder("lastChangeTimestamp")}` })
+    .where(eq(users.id, sql.placeholder("ownerId")))
+    .returning({ notification: sql`pg_notify(${CHANGE_CHANNEL}, ${users.id}::text)` })
+)
+
+/** A transaction that holds the lock on an account's row. */
+export class AccountTransaction {
+  constructor(
+    readonly connection: Connection,
+    readonly ownerId: string,
+    public lastChangeTimestamp: number
+  ) {}
+
+  /** Returns a timestamp for one changed row. It increases even if the clock goes back. */
+  takeChangeTimestamp(): number {
+    this.lastChangeTimestamp = Math.max(Date.now() * 1000, this.lastChangeTimestamp + 1)
+    return this.lastChangeTimestamp
+  }
+}
+
+/**
+ * The only way to change synced rows. The lock makes an account's changes commit in
+ * `changeTimestamp` order, so a cursor never passes a change that is not yet visible.
+ */
+@Injectable()
+export class AccountWriter {
+  constructor(private readonly database: Database) {}
+
+  runTransaction<Result>(
+    ownerId: string,
+    work: (transaction: AccountTransaction) => Promise<Result>
+  ): Promise<Result> {
+    return this.database.runTransaction(async connection => {
+      const [account] = await lockAccount(connection).execute({ ownerId })
+      if (!account) throw new ApiError("unauthorized", "The account was deleted")
+
+      const transaction = new AccountTransaction(connection, ownerId, account.lastChangeTimestamp)
+      const result = await work(transaction)
+
+      const { lastChangeTimestamp } = transaction
+      if (lastChangeTimestamp > account.lastChangeTimestamp) {
+        await publishChanges(connection).execute({ ownerId, lastChangeTimestamp })
+      }
+      return result
+    })
+  }
+}

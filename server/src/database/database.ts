@@ -1,0 +1,57 @@
+import { Injectable, Logger, type OnApplicationShutdown } from "@nestjs/common"
+import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres"
+import type { PgTransactionConfig } from "drizzle-orm/pg-core"
+import pg from "pg"
+import { InjectConfig, type ServerConfig } from "../config/server-config.js"
+
+/** Drizzle on the pool, or on the one connection of a transaction. */
+export type Connection = NodePgDatabase
+
+export function createConnection(client: pg.Pool | pg.PoolClient | pg.Client): Connection {
+  return drizzle({ client, casing: "snake_case" })
+}
+
+@Injectable()
+export class Database implements OnApplicationShutdown {
+  readonly orm: Connection
+  private readonly logger = new Logger(Database.name)
+  private readonly pool: pg.Pool
+  /** One instance per pooled client, so that its prepared queries outlive a transaction. */
+  private readonly connections = new WeakMap<pg.PoolClient, Connection>()
+
+  constructor(@InjectConfig() config: ServerConfig) {
+    this.pool = new pg.Pool({
+      connectionString: config.DATABASE_URL,
+      max: config.DATABASE_POOL_SIZE,
+      connectionTimeoutMillis: 10_000,
+      keepAlive: true,
+      // Releases an account's lock if the process that holds it hangs.
+      idle_in_transaction_session_timeout: 30_000,
+    })
+    // An unhandled "error" event ends the process. The pool discards the broken client, and
+    // repeats the event of an idle one.
+    this.pool.on("connect", client => {
+      client.on("error", error => this.logger.warn({ err: error }, "Database connection lost"))
+    })
+    this.pool.on("error", () => {})
+    this.orm = createConnection(this.pool)
+  }
+
+  async runTransaction<Result>(
+    work: (connection: Connection) => Promise<Result>,
+    config?: PgTransactionConfig
+  ): Promise<Result> {
+    const client = await this.pool.connect()
+    const connection = this.connections.get(client) ?? createConnection(client)
+    this.connections.set(client, connection)
+    try {
+      return await connection.transaction(() => work(connection), config)
+    } finally {
+      client.release()
+    }
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    await this.pool.end()
+  }
+}
