@@ -102,7 +102,8 @@ export async function openAccount(
     changeFeed.stop()
     const [unsyncedRow] = await Promise.all([
       database.queryOne(
-        "SELECT 1 FROM mutations UNION ALL SELECT 1 FROM drafts WHERE content <> original LIMIT 1"
+        `SELECT 1 FROM mutations UNION ALL SELECT 1 FROM pending_captures
+         UNION ALL SELECT 1 FROM drafts WHERE content <> original LIMIT 1`
       ),
       database.close(),
     ])

@@ -161,6 +161,14 @@ const SYNC_TABLES = `
     content TEXT NOT NULL
   );
 
+  -- A recording or a photo picker in progress. A row that outlives its process is recovered.
+  CREATE TABLE pending_captures (
+    id TEXT PRIMARY KEY,
+    note_id TEXT NOT NULL,
+    kind TEXT NOT NULL,
+    checkpoint TEXT NOT NULL
+  );
+
   CREATE TABLE undo_records (
     kind TEXT NOT NULL,
     record_id TEXT NOT NULL,

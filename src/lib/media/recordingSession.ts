@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla"
 
+import { createMutex } from "@/lib/database/mutex"
 import { MAX_RECORDING_MS } from "@/lib/media/captureLimits"
 import { DiskFullError } from "@/lib/media/diskFullError"
 import type { Recorder } from "@/lib/media/recorder"
@@ -7,7 +8,7 @@ import { convertDecibelsToLevel, MAX_WAVEFORM_LENGTH, resampleLevels } from "@/l
 
 const SAMPLE_INTERVAL_MS = 100
 const CHECKPOINT_INTERVAL_MS = 10_000
-const RECENT_LEVEL_COUNT = 48
+export const RECENT_LEVEL_COUNT = 48
 const DIGITAL_SILENCE_DECIBELS = -160
 const MUTED_AFTER_MS = 3000
 /** The encoder's duration and the native timer differ by a few frames. */
@@ -53,7 +54,8 @@ export class RecordingSession {
   private lastCheckpointMs = 0
   private isOpen = false
   private sampleTimer: ReturnType<typeof setInterval> | null = null
-  private lastOperation: Promise<unknown> = Promise.resolve()
+  /** One operation at a time, so a double tap cannot start or stop a segment twice. */
+  private readonly runExclusive = createMutex()
 
   constructor(
     private readonly recorder: Recorder,
@@ -62,7 +64,7 @@ export class RecordingSession {
 
   /** Starts or resumes. A failure is reported in the state and keeps the earlier segments. */
   record(): Promise<void> {
-    return this.enqueue(async () => {
+    return this.runExclusive(async () => {
       if (this.sampleTimer !== null || this.store.getState().phase === "limitReached") return
       try {
         if (await this.openRecorder()) await this.startSegment()
@@ -74,24 +76,17 @@ export class RecordingSession {
   }
 
   pause(): Promise<void> {
-    return this.enqueue(() => this.stopSegment("paused"))
+    return this.runExclusive(() => this.stopSegment("paused"))
   }
 
   /** Releases the microphone and returns what was recorded. The segment files stay. */
   close(): Promise<RecordingCheckpoint> {
-    return this.enqueue(async () => {
+    return this.runExclusive(async () => {
       await this.stopSegment("paused")
       if (this.isOpen) await this.recorder.close()
       this.isOpen = false
       return this.getCheckpoint()
     })
-  }
-
-  /** Runs operations one at a time, so a double tap cannot start or stop a segment twice. */
-  private enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = this.lastOperation.then(operation, operation)
-    this.lastOperation = result
-    return result
   }
 
   private async openRecorder(): Promise<boolean> {
@@ -130,7 +125,7 @@ export class RecordingSession {
     const status = this.recorder.getStatus()
     const durationMs = this.closedSegmentsMs + status.durationMs
     if (!status.isRecording || durationMs >= MAX_RECORDING_MS) {
-      void this.enqueue(() => this.stopSegment("interrupted"))
+      void this.runExclusive(() => this.stopSegment("interrupted"))
       return
     }
 
