@@ -33,6 +33,25 @@ export function findMatchingWords(text: string, terms: SearchTerm[]): MatchingWo
   })
 }
 
+/** A language has few distinct graphemes, and `String.normalize` is a native call on a phone. */
+const normalizedGraphemes = new Map<string, string>()
+
+function normalizeGrapheme(grapheme: string): string {
+  const normalized = normalizedGraphemes.get(grapheme) ?? normalizeText(grapheme)
+  normalizedGraphemes.set(grapheme, normalized)
+  return normalized
+}
+
+function findIndexes(text: string, substring: string): number[] {
+  const indexes: number[] = []
+  let index = text.indexOf(substring)
+  while (index !== -1) {
+    indexes.push(index)
+    index = text.indexOf(substring, index + 1)
+  }
+  return indexes
+}
+
 /**
  * The letters of `word` that match its terms, with their marks. A term that matches only another
  * spelling of the word has no letter-by-letter position, so its range is the whole word.
@@ -43,19 +62,17 @@ export function getWordRanges(word: MatchingWord): TextRange[] {
   const origins: TextRange[] = []
   let start = word.start
   for (const grapheme of splitGraphemes(word.text)) {
-    normalized += normalizeText(grapheme)
+    normalized += normalizeGrapheme(grapheme)
     while (origins.length < normalized.length) origins.push({ start, end: start + grapheme.length })
     start += grapheme.length
   }
 
   return word.terms.flatMap(term => {
     const ranges = term.spellings.flatMap(spelling =>
-      origins.flatMap((first, index) => {
-        const last = origins[index + spelling.length - 1]
-        return last && normalized.startsWith(spelling, index)
-          ? [{ start: first.start, end: last.end }]
-          : []
-      })
+      findIndexes(normalized, spelling).map(index => ({
+        start: origins[index]!.start,
+        end: origins[index + spelling.length - 1]!.end,
+      }))
     )
     return ranges.length > 0 ? ranges : [{ start: word.start, end: word.start + word.text.length }]
   })

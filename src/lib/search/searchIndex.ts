@@ -14,6 +14,10 @@ export const SEARCH_SCHEMA = `
     text, content = '', contentless_delete = 1, detail = none,
     tokenize = "unicode61 remove_diacritics 0 categories 'L* M* N* P* S* C*'"
   );
+  -- Merging eight segments at a time, not four, makes the saves that do merge work rarer.
+  INSERT INTO note_trigrams (note_trigrams, rank) VALUES ('automerge', 8);
+  INSERT INTO note_bigrams (note_bigrams, rank) VALUES ('automerge', 8);
+
   CREATE TABLE recent_searches (
     position INTEGER PRIMARY KEY,
     normalized_query TEXT NOT NULL UNIQUE,

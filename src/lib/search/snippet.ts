@@ -20,20 +20,26 @@ const MAX_LEADING_GRAPHEMES = 28
 const VISIBLE_LENGTH = 90
 const MAX_SNIPPET_CHARACTERS = 320
 
-/** The first word that starts the passage with the most distinct terms. */
+function countTerms(words: MatchingWord[]): number {
+  return new Set(words.flatMap(word => word.terms)).size
+}
+
+/** The first word that starts the passage with the most of the distinct terms in `words`. */
 function findAnchorWord(words: MatchingWord[]): MatchingWord | undefined {
+  const totalTermCount = countTerms(words)
   let anchor: MatchingWord | undefined
   let anchorTermCount = 0
-  words.forEach((word, index) => {
+  for (const [index, word] of words.entries()) {
     const passage = words
       .slice(index, index + VISIBLE_LENGTH)
       .filter(other => other.start - word.start < VISIBLE_LENGTH)
-    const termCount = new Set(passage.flatMap(other => other.terms)).size
+    const termCount = countTerms(passage)
+    if (termCount === totalTermCount) return word
     if (termCount > anchorTermCount) {
       anchor = word
       anchorTermCount = termCount
     }
-  })
+  }
   return anchor
 }
 
