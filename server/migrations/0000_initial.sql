@@ -134,14 +134,14 @@ ALTER TABLE "sciences" ADD CONSTRAINT "sciences_owner_id_users_id_fk" FOREIGN KE
 ALTER TABLE "series" ADD CONSTRAINT "series_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sources" ADD CONSTRAINT "sources_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "chapter_suggestions_owner_id_change_timestamp_index" ON "chapter_suggestions" USING btree ("owner_id","change_timestamp");--> statement-breakpoint
-CREATE INDEX "media_owner_id_change_timestamp_index" ON "media" USING btree ("owner_id","change_timestamp");--> statement-breakpoint
+CREATE INDEX "chapter_suggestions_owner_id_change_timestamp_index" ON "chapter_suggestions" USING btree ("owner_id","change_timestamp") WHERE "chapter_suggestions"."change_timestamp" > 0;--> statement-breakpoint
+CREATE INDEX "media_owner_id_change_timestamp_index" ON "media" USING btree ("owner_id","change_timestamp") WHERE "media"."change_timestamp" > 0;--> statement-breakpoint
 CREATE INDEX "media_released_at_index" ON "media" USING btree ("released_at") WHERE "media"."deleted_at" is null;--> statement-breakpoint
-CREATE INDEX "notes_owner_id_change_timestamp_index" ON "notes" USING btree ("owner_id","change_timestamp");--> statement-breakpoint
+CREATE INDEX "notes_owner_id_change_timestamp_index" ON "notes" USING btree ("owner_id","change_timestamp") WHERE "notes"."change_timestamp" > 0;--> statement-breakpoint
 CREATE INDEX "notes_owner_id_media_id_index" ON "notes" USING btree ("owner_id","media_id") WHERE "notes"."media_id" is not null;--> statement-breakpoint
 CREATE INDEX "notes_owner_id_source_id_index" ON "notes" USING btree ("owner_id","source_id") WHERE "notes"."source_id" is not null;--> statement-breakpoint
-CREATE INDEX "sciences_owner_id_change_timestamp_index" ON "sciences" USING btree ("owner_id","change_timestamp");--> statement-breakpoint
-CREATE INDEX "series_owner_id_change_timestamp_index" ON "series" USING btree ("owner_id","change_timestamp");--> statement-breakpoint
+CREATE INDEX "sciences_owner_id_change_timestamp_index" ON "sciences" USING btree ("owner_id","change_timestamp") WHERE "sciences"."change_timestamp" > 0;--> statement-breakpoint
+CREATE INDEX "series_owner_id_change_timestamp_index" ON "series" USING btree ("owner_id","change_timestamp") WHERE "series"."change_timestamp" > 0;--> statement-breakpoint
 CREATE INDEX "sessions_owner_id_index" ON "sessions" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_index" ON "sign_in_codes" USING btree ("email");--> statement-breakpoint
-CREATE INDEX "sources_owner_id_change_timestamp_index" ON "sources" USING btree ("owner_id","change_timestamp");
+CREATE INDEX "sources_owner_id_change_timestamp_index" ON "sources" USING btree ("owner_id","change_timestamp") WHERE "sources"."change_timestamp" > 0;

@@ -7,6 +7,7 @@ import { LoggerModule } from "nestjs-pino"
 import { AccountModule } from "./account/account.module.js"
 import { AuthGuard } from "./auth/auth.guard.js"
 import { AuthModule } from "./auth/auth.module.js"
+import { CatalogueModule } from "./catalogue/catalogue.module.js"
 import { serverConfig, type ServerConfig } from "./config/server-config.js"
 import { DatabaseModule } from "./database/database.module.js"
 import { HealthController } from "./health/health.controller.js"
@@ -17,6 +18,7 @@ import { createRateLimits, RateLimitGuard } from "./http/rate-limits.js"
 import { ValidationPipe } from "./http/validation.pipe.js"
 import { MediaModule } from "./media/media.module.js"
 import { NotesModule } from "./notes/notes.module.js"
+import { OcrModule } from "./ocr/ocr.module.js"
 import { SciencesModule } from "./sciences/sciences.module.js"
 import { SeriesModule } from "./series/series.module.js"
 import { SourcesModule } from "./sources/sources.module.js"
@@ -40,6 +42,8 @@ import { SyncModule } from "./sync/sync.module.js"
     SciencesModule,
     SeriesModule,
     MediaModule,
+    OcrModule,
+    CatalogueModule,
   ],
   controllers: [HealthController],
   providers: [

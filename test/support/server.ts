@@ -6,7 +6,8 @@ import { join } from "node:path"
 import { promisify } from "node:util"
 import { Client } from "pg"
 import { findFreePort, startNodeProcess } from "./childProcess"
-import { readLatestMail, readSignInCode, startMailInbox, type Mail } from "./mailInbox"
+import { startMailInbox } from "./mailInbox"
+import { readLatestMail, readSignInCode, type Mail } from "./readMail"
 
 const SERVER_DIRECTORY = join(__dirname, "../../server")
 const DEFAULT_DATABASE_URL = "postgres://postgres:postgres@127.0.0.1:5432/shawarid"

@@ -22,18 +22,48 @@ const publishChanges = prepareQuery(connection =>
     .returning({ notification: sql`pg_notify(${CHANGE_CHANNEL}, ${users.id}::text)` })
 )
 
+interface PreparedWrite {
+  query: (connection: Connection) => { execute(values: Record<string, unknown>): Promise<unknown> }
+  values: object
+}
+
 /** A transaction that holds the lock on an account's row. */
 export class AccountTransaction {
+  private readonly deferredWrites: PreparedWrite[] = []
+  private lastChangeTimestamp: number
+
   constructor(
     readonly connection: Connection,
     readonly ownerId: string,
-    public lastChangeTimestamp: number
-  ) {}
+    private readonly initialChangeTimestamp: number
+  ) {
+    this.lastChangeTimestamp = initialChangeTimestamp
+  }
 
   /** Returns a timestamp for one changed row. It increases even if the clock goes back. */
   takeChangeTimestamp(): number {
     this.lastChangeTimestamp = Math.max(Date.now() * 1000, this.lastChangeTimestamp + 1)
     return this.lastChangeTimestamp
+  }
+
+  /**
+   * Runs `query` with `values` and `ownerId` just before the commit, so the transaction's reads do
+   * not see it. Deferred writes share one round trip, which shortens the time the lock is held.
+   */
+  deferWrite(query: PreparedWrite["query"], values: object): void {
+    this.deferredWrites.push({ query, values })
+  }
+
+  async flushWrites(): Promise<void> {
+    const { connection, ownerId, lastChangeTimestamp } = this
+    if (lastChangeTimestamp > this.initialChangeTimestamp) {
+      this.deferWrite(publishChanges, { lastChangeTimestamp })
+    }
+    await Promise.all(
+      this.deferredWrites.map(({ query, values }) =>
+        query(connection).execute({ ...values, ownerId })
+      )
+    )
   }
 }
 
@@ -55,11 +85,7 @@ export class AccountWriter {
 
       const transaction = new AccountTransaction(connection, ownerId, account.lastChangeTimestamp)
       const result = await work(transaction)
-
-      const { lastChangeTimestamp } = transaction
-      if (lastChangeTimestamp > account.lastChangeTimestamp) {
-        await publishChanges(connection).execute({ ownerId, lastChangeTimestamp })
-      }
+      await transaction.flushWrites()
       return result
     })
   }

@@ -6,6 +6,8 @@ const STATUS_BY_CODE = {
   malformed_request: 400,
   invalid_code: 400,
   code_expired: 400,
+  invalid_isbn: 400,
+  invalid_isbn_check_digit: 400,
   unauthorized: 401,
   not_found: 404,
   media_missing: 409,
@@ -19,6 +21,8 @@ const STATUS_BY_CODE = {
   internal_error: 500,
   mail_unavailable: 503,
   service_unavailable: 503,
+  ocr_busy: 503,
+  ocr_timeout: 504,
 } as const
 
 export type ErrorCode = keyof typeof STATUS_BY_CODE

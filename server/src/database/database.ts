@@ -25,6 +25,8 @@ export class Database implements OnApplicationShutdown {
       max: config.DATABASE_POOL_SIZE,
       connectionTimeoutMillis: 10_000,
       keepAlive: true,
+      // Queries that are started together share one round trip.
+      pipeline: true,
       // Releases an account's lock if the process that holds it hangs.
       idle_in_transaction_session_timeout: 30_000,
     })

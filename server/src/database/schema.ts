@@ -1,4 +1,4 @@
-import { isNotNull, isNull, sql } from "drizzle-orm"
+import { isNotNull, isNull, sql, type SQL } from "drizzle-orm"
 import {
   bigint,
   boolean,
@@ -96,10 +96,18 @@ const versionedColumns = {
 
 export type SyncedColumns = Record<keyof typeof syncedColumns, PgColumn>
 
+/**
+ * True of every row. Only a query that repeats it can use the change index. Without it, PostgreSQL
+ * may plan a lookup by id as a scan of the account's rows through that index, and keep the plan.
+ */
+export function matchChangeIndex(table: SyncedColumns): SQL {
+  return sql`${table.changeTimestamp} > 0`
+}
+
 function createSyncKeys(table: SyncedColumns): PgTableExtraConfigValue[] {
   return [
     primaryKey({ columns: [table.ownerId, table.id] }),
-    index().on(table.ownerId, table.changeTimestamp),
+    index().on(table.ownerId, table.changeTimestamp).where(matchChangeIndex(table)),
   ]
 }
 
@@ -190,4 +198,11 @@ export const media = pgTable(
 export const fileRemovals = pgTable("file_removals", {
   storageKey: text().primaryKey(),
   dueAt: isoTimestamp().notNull().default(now),
+})
+
+/** The book catalogue. Only the import command writes it; accounts' sources never enter it. */
+export const books = pgTable("books", {
+  isbn13: text("isbn13").primaryKey(),
+  title: text().notNull(),
+  author: text(),
 })

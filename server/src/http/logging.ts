@@ -49,7 +49,8 @@ export function createLoggerOptions(config: ServerConfig): Options {
     quietReqLogger: true,
     quietResLogger: true,
     wrapSerializers: false,
-    serializers: { err: serializeError },
+    // pino-http serialises the request even when it is not logged.
+    serializers: { err: serializeError, req: () => undefined },
     customLogLevel: getLogLevel,
     customSuccessObject: createEntry,
     customErrorObject: (request, response, _error, entry) => createEntry(request, response, entry),

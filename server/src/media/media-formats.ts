@@ -19,7 +19,7 @@ export const PHONE_MEDIA_FORMATS: MediaFormats = {
 
 const MEGABYTE = 1024 * 1024
 export const MAX_BYTES: Record<MediaKind, number> = { image: 10 * MEGABYTE, audio: 50 * MEGABYTE }
-const MAX_PIXEL_COUNT = 50_000_000
+export const MAX_PIXEL_COUNT = 50_000_000
 
 /** Identifies an upload by its content, and refuses it if it exceeds its kind's limits. */
 export async function inspectUpload(

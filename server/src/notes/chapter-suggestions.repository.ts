@@ -23,13 +23,12 @@ const upsertSuggestion = prepareQuery(connection =>
     })
 )
 
-export async function saveChapterSuggestion(
+export function saveChapterSuggestion(
   transaction: AccountTransaction,
   suggestion: Omit<ChapterSuggestion, "changeTimestamp">
-): Promise<void> {
-  await upsertSuggestion(transaction.connection).execute({
+): void {
+  transaction.deferWrite(upsertSuggestion, {
     ...suggestion,
-    ownerId: transaction.ownerId,
     id: createNamedId(`${suggestion.sourceId}/${suggestion.text}`, NIL_UUID),
     changeTimestamp: transaction.takeChangeTimestamp(),
   })

@@ -43,14 +43,17 @@ export class NotesService {
 
     const outcome = await this.mutations.runMutation(noteRepository, target, async mutation => {
       const { transaction } = mutation
-      if (mediaId && !(await findMediaFile(transaction.connection, ownerId, mediaId))) {
+      const [mediaFile, scienceIds] = await Promise.all([
+        mediaId && findMediaFile(transaction.connection, ownerId, mediaId),
+        omitDeletedSciences(transaction, fields.scienceIds),
+        sourceId && restoreDeletedSource(transaction, sourceId),
+      ])
+      if (mediaId && !mediaFile) {
         throw new ApiError("media_missing", `mediaId: ${mediaId} is not on the server`)
       }
-      if (sourceId) await restoreDeletedSource(transaction, sourceId)
       if (chapter?.trim()) {
-        await saveChapterSuggestion(transaction, { sourceId, text: chapter, lastUsed: updatedAt })
+        saveChapterSuggestion(transaction, { sourceId, text: chapter, lastUsed: updatedAt })
       }
-      const scienceIds = await omitDeletedSciences(transaction, fields.scienceIds)
       const incoming = { ...fields, id, scienceIds, conflictOfId, deletedAt: null }
       return resolveNote(mutation, incoming, language)
     })
@@ -84,14 +87,14 @@ async function resolveNote(
   language: Language
 ): Promise<Outcome<Note>> {
   const { transaction, stored } = mutation
-  const { loser, ...outcome } = await mutation.resolveRevision(incoming)
+  const { loser, ...outcome } = mutation.resolveRevision(incoming)
   if (stored?.mediaId && stored.mediaId !== outcome.record.mediaId) {
     await releaseMedia(transaction, stored.mediaId)
   }
   if (!loser || loser.deletedAt) return outcome
 
   const copy = createConflictCopy(loser, language)
-  return { ...outcome, conflictCopy: await noteRepository.saveRecord(transaction, copy, 1) }
+  return { ...outcome, conflictCopy: noteRepository.saveRecord(transaction, copy, 1) }
 }
 
 function toNoteResult({ record, appliedVersion, conflictCopy }: Outcome<Note>): NoteResult {

@@ -24,11 +24,13 @@ export class MutationService {
   runMutation<Stored extends VersionedRecord>(
     repository: RecordRepository<Stored>,
     { ownerId, id, mutationId, baseVersion }: MutationTarget,
-    apply: (mutation: RecordMutation<Stored>) => Promise<Outcome<Stored>>
+    apply: (mutation: RecordMutation<Stored>) => Outcome<Stored> | Promise<Outcome<Stored>>
   ): Promise<Outcome<Stored>> {
     return this.writer.runTransaction(ownerId, async transaction => {
-      const stored = await repository.findRecord(transaction, id)
-      const logged = await findMutation(transaction, mutationId)
+      const [stored, logged] = await Promise.all([
+        repository.findRecord(transaction, id),
+        findMutation(transaction, mutationId),
+      ])
 
       if (logged) {
         if (!stored || logged.recordId !== id) {
@@ -41,7 +43,7 @@ export class MutationService {
       }
 
       const outcome = await apply(new RecordMutation(transaction, repository, stored, baseVersion))
-      await logMutation(transaction, {
+      logMutation(transaction, {
         id: mutationId,
         recordId: id,
         appliedVersion: outcome.appliedVersion,

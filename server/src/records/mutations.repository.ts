@@ -28,9 +28,6 @@ export async function findMutation(
   return mutation
 }
 
-export async function logMutation(
-  { connection, ownerId }: AccountTransaction,
-  mutation: LoggedMutation
-): Promise<void> {
-  await insertMutation(connection).execute({ ...mutation, ownerId })
+export function logMutation(transaction: AccountTransaction, mutation: LoggedMutation): void {
+  transaction.deferWrite(insertMutation, mutation)
 }

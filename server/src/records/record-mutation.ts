@@ -31,14 +31,14 @@ export class RecordMutation<Stored extends VersionedRecord> {
   }
 
   /** Stores `incoming` as the next version, whatever the base version is. */
-  async applyRevision(incoming: Revision<Stored>): Promise<Outcome<Stored>> {
+  applyRevision(incoming: Revision<Stored>): Outcome<Stored> {
     const version = (this.stored?.version ?? 0) + 1
-    const record = await this.repository.saveRecord(this.transaction, incoming, version)
+    const record = this.repository.saveRecord(this.transaction, incoming, version)
     return { record, appliedVersion: version }
   }
 
   /** Applies `incoming` on a current base version. On a stale one, the later revision wins. */
-  async resolveRevision(incoming: Revision<Stored>): Promise<Resolution<Stored>> {
+  resolveRevision(incoming: Revision<Stored>): Resolution<Stored> {
     const { stored } = this
     if (!stored || !this.isStale) return this.applyRevision(incoming)
 
@@ -46,12 +46,12 @@ export class RecordMutation<Stored extends VersionedRecord> {
     if (hasEqualContent(incoming, stored)) {
       // The version stays, so that both devices' next edits have a current base.
       const record = isLater
-        ? await this.repository.saveRecord(this.transaction, incoming, stored.version)
+        ? this.repository.saveRecord(this.transaction, incoming, stored.version)
         : stored
       return { record, appliedVersion: stored.version }
     }
     return isLater
-      ? { ...(await this.applyRevision(incoming)), loser: stored }
+      ? { ...this.applyRevision(incoming), loser: stored }
       : { record: stored, appliedVersion: null, loser: incoming }
   }
 }

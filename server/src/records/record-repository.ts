@@ -51,14 +51,9 @@ export class RecordRepository<Stored extends VersionedRecord> {
     return record as Stored | undefined
   }
 
-  async saveRecord(
-    transaction: AccountTransaction,
-    revision: Revision<Stored>,
-    version: number
-  ): Promise<Stored> {
-    const { connection, ownerId } = transaction
+  saveRecord(transaction: AccountTransaction, revision: Revision<Stored>, version: number): Stored {
     const record = { ...revision, version, changeTimestamp: transaction.takeChangeTimestamp() }
-    await this.upsertRecord(connection).execute({ ...record, ownerId })
+    transaction.deferWrite(this.upsertRecord, record)
     return record as Stored
   }
 }

@@ -19,12 +19,12 @@ export class SeriesService {
     const { record, appliedVersion } = await this.mutations.runMutation(
       seriesRepository,
       { ownerId, id, mutationId, baseVersion },
-      async mutation => {
+      mutation => {
         const { stored, isStale } = mutation
         if (!stored || !isStale || stored.deletedAt || hasEqualContent(incoming, stored)) {
           return mutation.resolveRevision(incoming)
         }
-        const merged = await mutation.applyRevision(mergeSeries(incoming, stored))
+        const merged = mutation.applyRevision(mergeSeries(incoming, stored))
         return { ...merged, appliedVersion: null }
       }
     )

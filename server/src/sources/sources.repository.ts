@@ -12,10 +12,6 @@ export async function restoreDeletedSource(
 ): Promise<void> {
   const source = await sourceRepository.findRecord(transaction, id)
   if (source?.deletedAt && source.name !== "") {
-    await sourceRepository.saveRecord(
-      transaction,
-      { ...source, deletedAt: null },
-      source.version + 1
-    )
+    sourceRepository.saveRecord(transaction, { ...source, deletedAt: null }, source.version + 1)
   }
 }

@@ -36,7 +36,8 @@ const FIXED_RECORD_SIZE = 500
 function matchChangesSince(table: SyncedTable): SQL | undefined {
   return and(
     eq(table.ownerId, sql.placeholder("ownerId")),
-    gt(table.changeTimestamp, sql.placeholder("since"))
+    gt(table.changeTimestamp, sql.placeholder("since")),
+    tables.matchChangeIndex(table)
   )
 }
 
