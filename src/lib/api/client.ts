@@ -60,6 +60,6 @@ export function createApiClient(options: ApiOptions): ApiClient {
 /** The body of a successful call. */
 export async function getData<Data>(call: Promise<{ data?: Data }>): Promise<Data> {
   const { data } = await call
-  if (data === undefined || data === null) throw new ApiError("unexpected_response")
+  if (data === undefined) throw new ApiError("unexpected_response")
   return data
 }

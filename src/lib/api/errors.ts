@@ -39,7 +39,7 @@ export function parseResponse(status: number, body: string): unknown {
   } catch {
     throw new ApiError("unexpected_response", status)
   }
-  if (status === 200) return json
+  if (status === 200 && typeof json === "object" && json !== null) return json
 
   const error = errorResponseSchema.safeParse(json).data
   if (error?.statusCode !== status) throw new ApiError("unexpected_response", status)

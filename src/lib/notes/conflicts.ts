@@ -51,7 +51,8 @@ export function getTitleWithoutSuffix(
 ): string | null {
   if (copy.title === null) return null
   const title = copy.title.replace(COPY_SUFFIX, "")
-  const wasShortened = countCharacters(copy.title) === MAX_TITLE_LENGTH
+  // A shortened title fills the limit, less a trailing space that the server trimmed.
+  const wasShortened = countCharacters(copy.title) >= MAX_TITLE_LENGTH - 1
   return wasShortened && original?.title?.startsWith(title) ? original.title : title || null
 }
 

@@ -27,6 +27,19 @@ async function findDeletedIds(transaction: SqlExecutor, ids: string[]): Promise<
   return new Set(rows.map(row => row.id))
 }
 
+/** Makes the save of a draft a conflict when `notes` replace the content that it was opened on. */
+async function markDraftsStale(transaction: SqlExecutor, notes: StoredNote[]): Promise<void> {
+  const drafts = await transaction.query<Pick<StoredNote, "id" | "body" | "mediaId">>(
+    "SELECT note_id AS id, original ->> 'body' AS body, original ->> 'mediaId' AS mediaId FROM drafts"
+  )
+  for (const draft of drafts) {
+    const note = notes.find(({ id }) => id === draft.id)
+    if (note && (note.body !== draft.body || note.mediaId !== draft.mediaId)) {
+      await transaction.query("UPDATE drafts SET base_version = 0 WHERE note_id = ?", [draft.id])
+    }
+  }
+}
+
 /**
  * Stores and queues `notes` with the given ids and dates, inside `account.commit`. Their content
  * must be the output of `noteSchema`. References to deleted sources and sciences are dropped.
@@ -59,6 +72,7 @@ export async function writeNotes(
     }))
   )
   await dropUnusedUploads(transaction)
+  await markDraftsStale(transaction, notes)
   await upsertChapterSuggestions(
     transaction,
     liveNotes.flatMap(({ sourceId, chapter, updatedAt }) =>

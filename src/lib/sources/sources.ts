@@ -12,6 +12,7 @@ export interface SourceWithCount extends Source {
   noteCount: number
 }
 
+const MAX_ISBN_LENGTH = 32
 const REASSIGNMENT_BATCH_SIZE = 500
 const SOURCE_COLUMNS = "id, name, kind, author, isbn, created_at AS createdAt"
 
@@ -20,7 +21,7 @@ export const sourceSchema = z.object({
   name: nameSchema,
   kind: z.enum(SOURCE_KINDS).nullable(),
   author: createOptionalTextSchema(MAX_NAME_LENGTH),
-  isbn: createOptionalTextSchema(MAX_NAME_LENGTH),
+  isbn: createOptionalTextSchema(MAX_ISBN_LENGTH),
 }) satisfies z.ZodType<SourceContent, SourceContent>
 
 /** Ordered by name. */

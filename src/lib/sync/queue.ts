@@ -13,8 +13,9 @@ export interface Change<Kind extends RecordKind> extends RecordState<Kind> {
 interface QueueTail {
   /** The base of an edit of the displayed record. */
   baseVersion: number
-  /** The record's last mutation, if a new change replaces it. */
-  replaceableSequence: number | null
+  /** The record's last mutation, unless the server may have applied it. */
+  unsentSequence: number | null
+  hasFailed: number
 }
 
 /** Returns one row for each of `ids`, in the same order. */
@@ -27,7 +28,8 @@ function getQueueTails(
   return transaction.query(
     `SELECT coalesce(last.base_version, server.version, 0) AS baseVersion,
             iif(last.is_sent OR (last.kind = 'science' AND last.fields IS NULL), NULL, last.sequence)
-              AS replaceableSequence
+              AS unsentSequence,
+            last.error_code IS NOT NULL AS hasFailed
      FROM json_each(?) AS ids
      LEFT JOIN server_records AS server ON server.kind = ? AND server.record_id = ids.value
      LEFT JOIN mutations AS last
@@ -59,12 +61,15 @@ export async function queueChanges<Kind extends Exclude<RecordKind, "media">>(
   const queuedAt = account.getTimestamp()
   const rows = changes.map((change, index) => {
     const tail = tails[index]!
+    const baseVersion = Math.min(change.baseVersion ?? Infinity, tail.baseVersion)
+    // A change with an older base has not seen the queued one, so the server has to get both.
+    const isReplacement = baseVersion === tail.baseVersion || tail.hasFailed
     return {
-      sequence: tail.replaceableSequence,
+      sequence: isReplacement ? tail.unsentSequence : null,
       mutation_id: account.services.createId(),
       kind,
       record_id: change.id,
-      base_version: Math.min(change.baseVersion ?? Infinity, tail.baseVersion),
+      base_version: baseVersion,
       queued_at: queuedAt,
       is_sent: false,
       error_code: null,
