@@ -1,3 +1,9 @@
+CREATE TABLE "books" (
+	"isbn13" text PRIMARY KEY NOT NULL,
+	"title" text NOT NULL,
+	"author" text
+);
+--> statement-breakpoint
 CREATE TABLE "chapter_suggestions" (
 	"owner_id" uuid NOT NULL,
 	"id" uuid NOT NULL,

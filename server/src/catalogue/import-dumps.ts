@@ -1,0 +1,51 @@
+import { createReadStream } from "node:fs"
+import { createInterface } from "node:readline"
+
+import { createGunzip } from "node:zlib"
+import pg from "pg"
+import { type DumpRecord, parseDumpLine } from "./dump-records.js"
+import { createStagingTables, mergeStagedBooks, stageRecords } from "./staging.repository.js"
+
+const BATCH_SIZE = 5000
+
+export interface ImportResult {
+  lineCount: number
+  /** Lines that are malformed, of another type, or an edition without a title or a valid ISBN. */
+  skippedLineCount: number
+  /** ISBNs that were added or changed. */
+  changedBookCount: number
+}
+
+/**
+ * Imports Open Library dumps of editions, works and authors, in any order. Records are joined in
+ * PostgreSQL, so memory use does not depend on their number. The catalogue changes in one
+ * statement at the end, and an import that fails leaves it as it was.
+ */
+export async function importDumps(databaseUrl: string, paths: string[]): Promise<ImportResult> {
+  const client = new pg.Client(databaseUrl)
+  await client.connect()
+  try {
+    await createStagingTables(client)
+    let lineCount = 0
+    let skippedLineCount = 0
+    const batch: DumpRecord[] = []
+    for (const path of paths) {
+      for await (const line of readLines(path)) {
+        const record = parseDumpLine(line)
+        lineCount++
+        if (record) batch.push(record)
+        else skippedLineCount++
+        if (batch.length === BATCH_SIZE) await stageRecords(client, batch.splice(0))
+      }
+    }
+    await stageRecords(client, batch)
+    return { lineCount, skippedLineCount, changedBookCount: await mergeStagedBooks(client) }
+  } finally {
+    await client.end()
+  }
+}
+
+function readLines(path: string): AsyncIterable<string> {
+  const file = createReadStream(path)
+  return createInterface({ input: path.endsWith(".gz") ? file.compose(createGunzip()) : file })
+}

@@ -1,0 +1,87 @@
+import { splitColumns } from "./columns.js"
+import {
+  estimateLetterHeight,
+  findInkThreshold,
+  isGraphic,
+  labelComponents,
+  type LabelledImage,
+} from "./components.js"
+import { type GrayImage, rotateImage } from "./image.js"
+import { type LineReading, readLine } from "./language.js"
+import { type Layout, listBlocks, mapLayout } from "./layout.js"
+import { cropLine } from "./line-image.js"
+import type { Language, LineRecognizer } from "./line-recognizer.js"
+import { findLines, type TextLine } from "./lines.js"
+import { estimateLineAngle } from "./skew.js"
+import { findMaximum, getSum } from "./statistics.js"
+import { removeVowelStrokes } from "./vowel-strokes.js"
+
+/** In pixels. Smaller shapes are grain, or too small to read. */
+const MIN_LETTER_HEIGHT = 7
+/** Added to the estimated line angle, most probable first. */
+const TURN_DEGREES = [0, 180, 90, 270]
+/** Tracing the lines absorbs a smaller angle without the blur of a rotation. */
+const MIN_ROTATION_DEGREES = 0.5
+const SAMPLE_LINE_COUNT = 2
+/** With a sample this legible, no further turn is tried. */
+const UPRIGHT_LEGIBILITY = 55
+const MIN_PAGE_LEGIBILITY = 35
+
+export interface Page {
+  image: LabelledImage
+  layout: Layout<TextLine[]>
+  /** The readings of the longest lines, which decide `language` and `legibility`. */
+  sample: Map<TextLine, LineReading>
+  language: Language
+  legibility: number
+}
+
+/** Returns the page in its most legible orientation, or `undefined` if none is legible. */
+export async function findUprightPage(
+  flattened: GrayImage,
+  recognizeLine: LineRecognizer
+): Promise<Page | undefined> {
+  const threshold = findInkThreshold(flattened)
+  const unrotated = labelComponents(flattened, threshold)
+  if (estimateLetterHeight(unrotated.components) < MIN_LETTER_HEIGHT) return undefined
+  const lineAngle = estimateLineAngle(unrotated)
+  let best: Page | undefined
+  for (const angle of TURN_DEGREES.map(turn => lineAngle + turn)) {
+    const image =
+      Math.abs(angle) < MIN_ROTATION_DEGREES
+        ? unrotated
+        : labelComponents(rotateImage(flattened, angle), threshold)
+    const page = await samplePage(image, recognizeLine)
+    if (page.legibility >= UPRIGHT_LEGIBILITY) return page
+    if (page.legibility > (best?.legibility ?? MIN_PAGE_LEGIBILITY)) best = page
+  }
+  return best
+}
+
+export function analyzeLayout(image: LabelledImage): Layout<TextLine[]> {
+  const letterHeight = estimateLetterHeight(image.components)
+  const text = image.components.filter(component => !isGraphic(component, letterHeight))
+  return mapLayout(splitColumns(text, letterHeight), block =>
+    findLines(image, block, letterHeight).map(line => removeVowelStrokes(image, line))
+  )
+}
+
+async function samplePage(image: LabelledImage, recognizeLine: LineRecognizer): Promise<Page> {
+  const layout = analyzeLayout(image)
+  const getInk = (line: TextLine): number => getSum(line.components.map(({ area }) => area))
+  const longestLines = listBlocks(layout, true)
+    .flat()
+    .sort((a, b) => getInk(b) - getInk(a))
+    .slice(0, SAMPLE_LINE_COUNT)
+  const readings = await Promise.all(
+    longestLines.map(line => readLine(cropLine(image, line), "ara", recognizeLine))
+  )
+  const best = findMaximum(readings, ({ legibility }) => legibility)
+  return {
+    image,
+    layout,
+    sample: new Map(longestLines.map((line, index) => [line, readings[index]])),
+    language: best?.language ?? "ara",
+    legibility: best?.legibility ?? 0,
+  }
+}
