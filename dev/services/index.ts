@@ -1,0 +1,28 @@
+import type { Services } from "@/services/types"
+
+import { fetchUnlessOffline, network, transferUnlessOffline } from "./airplaneMode"
+import { files } from "./files"
+import { recorder } from "./recorder"
+import { screenReader } from "./screenReader"
+import { secureStore } from "./secureStore"
+import { sqlite } from "./sqlite"
+import { transfer } from "./transfer"
+
+export function createPreviewServices(options: Pick<Services, "apiUrl" | "fontScale">): Services {
+  return {
+    ...options,
+    fetch: fetchUnlessOffline,
+    sqlite,
+    secureStore,
+    network,
+    files,
+    transfer: transferUnlessOffline(transfer),
+    screenReader,
+    recorder,
+    // A browser reports a full disk only when a write fails.
+    assertFreeDiskSpace: () => undefined,
+    openSettings: async () => alert("A phone opens the app's system settings here."),
+    createId: () => crypto.randomUUID(),
+    now: Date.now,
+  }
+}

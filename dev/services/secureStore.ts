@@ -1,0 +1,7 @@
+import type { SecureStore } from "@/lib/services"
+
+export const secureStore: SecureStore = {
+  get: async key => localStorage.getItem(key),
+  set: async (key, value) => localStorage.setItem(key, value),
+  remove: async key => localStorage.removeItem(key),
+}

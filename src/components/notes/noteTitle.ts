@@ -1,0 +1,24 @@
+import type { TFunction } from "i18next"
+
+import type { NoteContent } from "@/lib/notes/types"
+import { truncateText } from "@/lib/text/truncate"
+
+const DERIVED_TITLE_LENGTH = 40
+/** More than two lines of a card hold, so a long body is never laid out in full. */
+const EXCERPT_LENGTH = 240
+
+export function getExcerpt(body: string): string {
+  return truncateText(body.trim(), EXCERPT_LENGTH).replace(/\s+/g, " ")
+}
+
+/** The title, else the start of the body, else the name of the note's type. */
+export function getNoteTitle(
+  note: Pick<NoteContent, "title" | "body" | "type">,
+  t: TFunction
+): string {
+  return (
+    note.title ||
+    truncateText(getExcerpt(note.body), DERIVED_TITLE_LENGTH) ||
+    t(`notes.untitled.${note.type}`)
+  )
+}

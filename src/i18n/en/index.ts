@@ -1,0 +1,7 @@
+export { auth } from "./auth"
+export { common } from "./common"
+export { editor } from "./editor"
+export { errors } from "./errors"
+export { media } from "./media"
+export { notes } from "./notes"
+export { sync } from "./sync"

@@ -1,0 +1,17 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
+import type { ReactNode } from "react"
+
+import { HomeScreen } from "@/screens/HomeScreen"
+
+import type { TabRoutes } from "./routes"
+import { TabBar } from "./TabBar"
+
+const Tab = createBottomTabNavigator<TabRoutes>()
+
+export function Tabs(): ReactNode {
+  return (
+    <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+    </Tab.Navigator>
+  )
+}

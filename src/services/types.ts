@@ -1,0 +1,21 @@
+import type { View } from "react-native"
+
+import type { Recorder } from "@/lib/media/recorder"
+import type { DeviceServices } from "@/lib/services"
+
+export interface ScreenReader {
+  announce(message: string): void
+  focus(view: View): void
+}
+
+/** Every capability that differs outside a phone. `<App>` receives one implementation of each. */
+export interface Services extends DeviceServices {
+  screenReader: ScreenReader
+  recorder: Recorder
+  /** Throws `DiskFullError` when there is too little space to capture a photo or a recording. */
+  assertFreeDiskSpace(): void
+  /** Opens the app's page in the system settings. */
+  openSettings(): Promise<void>
+  /** Replaces the system font scale where there is none to read. */
+  fontScale?: number
+}
