@@ -5,6 +5,7 @@ import { files } from "./files"
 import { recorder } from "./recorder"
 import { screenReader } from "./screenReader"
 import { secureStore } from "./secureStore"
+import { shareFile } from "./sharing"
 import { sqlite } from "./sqlite"
 import { transfer } from "./transfer"
 
@@ -22,6 +23,7 @@ export function createPreviewServices(options: Pick<Services, "apiUrl" | "fontSc
     // A browser reports a full disk only when a write fails.
     assertFreeDiskSpace: () => undefined,
     openSettings: async () => alert("A phone opens the app's system settings here."),
+    shareFile,
     createId: () => crypto.randomUUID(),
     now: Date.now,
   }

@@ -6,6 +6,7 @@ import { network } from "./network"
 import { recorder } from "./recorder"
 import { screenReader } from "./screenReader"
 import { secureStore } from "./secureStore"
+import { shareFile } from "./sharing"
 import { sqlite } from "./sqlite"
 import { transfer } from "./transfer"
 import type { Services } from "./types"
@@ -25,6 +26,7 @@ export function createPhoneServices(): Services {
     recorder,
     assertFreeDiskSpace,
     openSettings,
+    shareFile,
     createId: randomUUID,
     now: Date.now,
   }

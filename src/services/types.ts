@@ -8,6 +8,13 @@ export interface ScreenReader {
   focus(view: View): void
 }
 
+export interface SharedFile {
+  uri: string
+  mimeType: string
+  /** The name that the receiving app sees, with its extension. */
+  fileName: string
+}
+
 /** Every capability that differs outside a phone. `<App>` receives one implementation of each. */
 export interface Services extends DeviceServices {
   screenReader: ScreenReader
@@ -16,6 +23,8 @@ export interface Services extends DeviceServices {
   assertFreeDiskSpace(): void
   /** Opens the app's page in the system settings. */
   openSettings(): Promise<void>
+  /** Opens the system share sheet. Resolves when it closes, whether or not the file was shared. */
+  shareFile(file: SharedFile): Promise<void>
   /** Replaces the system font scale where there is none to read. */
   fontScale?: number
 }

@@ -1,3 +1,6 @@
+import { clearInterval, clearTimeout, setInterval, setTimeout } from "node:timers"
+
+import { timeoutManager } from "@tanstack/react-query"
 import { act, cleanup, configure, fireEvent, render, screen } from "@testing-library/react-native"
 
 import { AppRoot } from "@/App"
@@ -5,11 +8,24 @@ import { useSheetStore } from "@/components/ui/sheetStore"
 import { type Language, useLanguageSetting } from "@/i18n/language"
 import { assertFreeDiskSpace } from "@/services/files"
 import { recorder } from "@/services/recorder"
-import type { Services } from "@/services/types"
+import type { Services, SharedFile } from "@/services/types"
 
 import { disposeDevices, type TestDevice } from "../support/testDevice"
 
 configure({ asyncUtilTimeout: 15_000 })
+
+// The query cache's eviction timers would keep Jest running for minutes.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout,
+  clearInterval,
+})
+
+// The whole app updates on its own, from SQLite and timers, so tests wait for what they expect.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })
+})
 
 afterEach(async () => {
   await cleanup()
@@ -30,6 +46,7 @@ export async function renderApp(testDevice: TestDevice, options: RenderOptions =
     recorder,
     assertFreeDiskSpace,
     openSettings: jest.fn(async () => undefined),
+    shareFile: jest.fn<Promise<void>, [SharedFile]>(async () => undefined),
     ...options.services,
   } satisfies Services
   useLanguageSetting.setState({ language: options.language ?? "en" })
