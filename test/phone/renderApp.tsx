@@ -6,6 +6,7 @@ import { act, cleanup, configure, fireEvent, render, screen } from "@testing-lib
 import { AppRoot } from "@/App"
 import { useSheetStore } from "@/components/ui/sheetStore"
 import { type Language, useLanguageSetting } from "@/i18n/language"
+import { DatePicker } from "@/services/DatePicker"
 import { assertFreeDiskSpace } from "@/services/files"
 import { recorder } from "@/services/recorder"
 import type { Services, SharedFile } from "@/services/types"
@@ -44,6 +45,7 @@ export async function renderApp(testDevice: TestDevice, options: RenderOptions =
     ...testDevice.services,
     screenReader: { announce: jest.fn(), focus: jest.fn() },
     recorder,
+    DatePicker,
     assertFreeDiskSpace,
     openSettings: jest.fn(async () => undefined),
     shareFile: jest.fn<Promise<void>, [SharedFile]>(async () => undefined),
