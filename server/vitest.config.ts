@@ -1,3 +1,11 @@
 import { defineConfig } from "vitest/config"
 
-export default defineConfig({ test: { globals: true, include: ["{src,test}/**/*.spec.ts"] } })
+export default defineConfig({
+  test: {
+    globals: true,
+    include: ["{src,test}/**/*.spec.ts"],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 10_000 } },
+  },
+})

@@ -59,11 +59,14 @@ export class AccountTransaction {
     if (lastChangeTimestamp > this.initialChangeTimestamp) {
       this.deferWrite(publishChanges, { lastChangeTimestamp })
     }
-    await Promise.all(
+    const results = await Promise.allSettled(
       this.deferredWrites.map(({ query, values }) =>
         query(connection).execute({ ...values, ownerId })
       )
     )
+    // The failures after the first only say that the transaction is aborted.
+    const failure = results.find(result => result.status === "rejected")
+    if (failure) throw failure.reason
   }
 }
 

@@ -60,6 +60,11 @@ export class MediaService {
         return false
       })
       if (isRepeat) await this.fileRemover.removeFile(storageKey)
+    } catch (error) {
+      // After any other error, the commit may have succeeded.
+      const wasAccountDeleted = error instanceof ApiError && error.code === "unauthorized"
+      if (wasAccountDeleted) await this.fileRemover.removeFile(storageKey)
+      throw error
     } finally {
       await rm(file.path, { force: true })
     }

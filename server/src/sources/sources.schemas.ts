@@ -22,7 +22,11 @@ const sourceContentSchema = z.object({
 })
 
 export const sourceSchema = versionedRecordSchema
-  .extend({ ...sourceContentSchema.shape, createdAt: dateSchema })
+  .extend({
+    ...sourceContentSchema.shape,
+    name: z.string().describe("Empty in the tombstone of a source that the server never had."),
+    createdAt: dateSchema,
+  })
   .meta({ id: "Source", description: "A tombstone has `deletedAt` and keeps its fields." })
 export type Source = z.infer<typeof sourceSchema>
 
