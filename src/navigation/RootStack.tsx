@@ -1,9 +1,13 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import type { ReactNode } from "react"
 
+import { AboutScreen } from "@/screens/AboutScreen"
+import { ConflictScreen } from "@/screens/ConflictScreen"
 import { NoteEditorScreen } from "@/screens/NoteEditorScreen"
 import { NoteScreen } from "@/screens/NoteScreen"
 import { PhotoViewerScreen } from "@/screens/PhotoViewerScreen"
+import { SourcesScreen } from "@/screens/SourcesScreen"
+import { SyncScreen } from "@/screens/SyncScreen"
 
 import type { RootRoutes } from "./routes"
 import { Tabs } from "./Tabs"
@@ -26,6 +30,10 @@ export function RootStack(): ReactNode {
         component={PhotoViewerScreen}
         options={{ animation: "fade" }}
       />
+      <Stack.Screen name="Sources" component={SourcesScreen} />
+      <Stack.Screen name="Sync" component={SyncScreen} />
+      <Stack.Screen name="Conflict" component={ConflictScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
   )
 }

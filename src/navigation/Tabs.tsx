@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import type { ReactNode } from "react"
 
 import { HomeScreen } from "@/screens/HomeScreen"
+import { SearchScreen } from "@/screens/SearchScreen"
+import { SettingsScreen } from "@/screens/SettingsScreen"
 
 import type { TabRoutes } from "./routes"
 import { TabBar } from "./TabBar"
@@ -12,6 +14,8 @@ export function Tabs(): ReactNode {
   return (
     <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   )
 }

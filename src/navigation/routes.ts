@@ -11,6 +11,8 @@ export type SignInRoutes = {
 
 export type TabRoutes = {
   Home: undefined
+  Search: undefined
+  Settings: undefined
 }
 
 export type RootRoutes = {
@@ -19,6 +21,10 @@ export type RootRoutes = {
   /** Without `noteId` it opens a new note. `capture` opens the camera or the recorder at once. */
   NoteEditor: { noteId?: string; capture?: MediaKind }
   PhotoViewer: { mediaId: string }
+  Sources: undefined
+  Sync: undefined
+  Conflict: { copyId: string }
+  About: undefined
 }
 
 export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<

@@ -2,6 +2,7 @@ import type { sync as english } from "../en/sync"
 import type { ArabicCatalogue } from "../types"
 
 export const sync: ArabicCatalogue<typeof english> = {
+  title: "المزامنة",
   badge: {
     synced: "تمت المزامنة",
     pending: "{{total, number}} بانتظار الرفع",
@@ -10,6 +11,40 @@ export const sync: ArabicCatalogue<typeof english> = {
     attention: "تحتاج مراجعتك",
     receiving: "جارٍ المزامنة",
   },
+  summary: {
+    synced: "كل فوائدك محفوظة في حسابك.",
+    pending: "فوائدك محفوظة على هذا الجهاز.",
+    offline: "واصل الكتابة، وستُستأنف المزامنة عند عودة الاتصال.",
+    offlinePending: "فوائدك محفوظة على هذا الجهاز، وستُرفع عند عودة الاتصال.",
+    attention: "لم يضع شيء. راجِع العناصر أدناه.",
+    receiving: "يمكنك استخدام التطبيق ريثما تصل فوائدك.",
+  },
+  lastSync: {
+    never: "لم تتم المزامنة بعد.",
+    now: "آخر مزامنة قبل لحظات.",
+    minutes_zero: "آخر مزامنة قبل لحظات.",
+    minutes_one: "آخر مزامنة قبل دقيقة.",
+    minutes_two: "آخر مزامنة قبل دقيقتين.",
+    minutes_few: "آخر مزامنة قبل {{count, number}} دقائق.",
+    minutes_many: "آخر مزامنة قبل {{count, number}} دقيقة.",
+    minutes_other: "آخر مزامنة قبل {{count, number}} دقيقة.",
+    date: "آخر مزامنة في {{date}}.",
+  },
+  syncNow: "زامن الآن",
+  queue: "قائمة الانتظار",
+  moreItems: "وبعدها {{total, number}}",
+  kinds: {
+    note: "فائدة",
+    source: "مصدر",
+    science: "علم",
+    series: "سلسلة",
+    preferences: "إعدادات المظهر",
+  },
+  waiting: "بانتظار الرفع",
+  waitingDeletion: "الحذف بانتظار الرفع",
+  uploadingPhoto: "تُرفع الصورة…",
+  uploadingRecording: "يُرفع التسجيل…",
+  toReview: "تحتاج إلى مراجعتك",
   initialTitle: "جارٍ جلب فوائدك",
   initialProgress: "{{received, number}} من {{total, number}}",
 }

@@ -1,4 +1,5 @@
 export const sync = {
+  title: "Sync",
   badge: {
     synced: "Synced",
     pending: "Pending {{total, number}}",
@@ -7,6 +8,36 @@ export const sync = {
     attention: "Needs attention",
     receiving: "Syncing",
   },
+  summary: {
+    synced: "Everything is saved to your account.",
+    pending: "Your notes are saved on this device.",
+    offline: "Keep writing. Sync resumes when you are back online.",
+    offlinePending: "Your notes are saved on this device, and upload when you are back online.",
+    attention: "Nothing is lost. Review the items below.",
+    receiving: "You can use the app while your notes arrive.",
+  },
+  lastSync: {
+    never: "Not synced yet.",
+    now: "Last synced just now.",
+    minutes_one: "Last synced a minute ago.",
+    minutes_other: "Last synced {{count, number}} minutes ago.",
+    date: "Last synced {{date}}.",
+  },
+  syncNow: "Sync now",
+  queue: "Queue",
+  moreItems: "And {{total, number}} more",
+  kinds: {
+    note: "Note",
+    source: "Source",
+    science: "Science",
+    series: "Series",
+    preferences: "Appearance settings",
+  },
+  waiting: "Waiting to upload",
+  waitingDeletion: "Deletion waiting to upload",
+  uploadingPhoto: "Uploading the photo…",
+  uploadingRecording: "Uploading the recording…",
+  toReview: "To review",
   initialTitle: "Bringing in your notes",
   initialProgress: "{{received, number}} of {{total, number}}",
 }

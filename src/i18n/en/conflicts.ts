@@ -1,0 +1,28 @@
+export const conflicts = {
+  title: "Two versions",
+  bothEdited: "Edited on two devices; both versions are kept",
+  editedAndDeleted: "Edited on one device and deleted on another",
+  explanation: "This note was edited on two devices. The words that differ are marked.",
+  deletedExplanation:
+    "This note was deleted on one device after it was edited on another. The edit was kept for you.",
+  original: "Current version",
+  copy: "Other version",
+  keepOriginal: "Keep the current version",
+  keepCopy: "Keep the other version",
+  keepBoth: "Keep both",
+  keepEdit: "Keep the note",
+  deleteEdit: "Delete the note",
+  differences: "Only in this version: {{words}}",
+  fields: {
+    source: "Source",
+    speaker: "Speaker",
+    chapter: "Chapter",
+    pageReference: "Page",
+    subjects: "Sciences",
+  },
+  none: "None",
+  confirmTitle: "Delete the version that you are not keeping?",
+  confirmMessage: "It will be removed from all your devices.",
+  resolved: "Conflict resolved",
+  resolvedMessage: "These versions have already been reviewed.",
+}
