@@ -1,6 +1,7 @@
 import type { Services } from "@/services/types"
 
 import { fetchUnlessOffline, network, transferUnlessOffline } from "./airplaneMode"
+import { DatePicker } from "./DatePicker"
 import { files } from "./files"
 import { recorder } from "./recorder"
 import { screenReader } from "./screenReader"
@@ -20,6 +21,7 @@ export function createPreviewServices(options: Pick<Services, "apiUrl" | "fontSc
     transfer: transferUnlessOffline(transfer),
     screenReader,
     recorder,
+    DatePicker,
     // A browser reports a full disk only when a write fails.
     assertFreeDiskSpace: () => undefined,
     openSettings: async () => alert("A phone opens the app's system settings here."),

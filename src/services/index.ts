@@ -1,6 +1,7 @@
 import { randomUUID } from "expo-crypto"
 import { openSettings } from "expo-linking"
 
+import { DatePicker } from "./DatePicker"
 import { assertFreeDiskSpace, files } from "./files"
 import { network } from "./network"
 import { recorder } from "./recorder"
@@ -24,6 +25,7 @@ export function createPhoneServices(): Services {
     transfer,
     screenReader,
     recorder,
+    DatePicker,
     assertFreeDiskSpace,
     openSettings,
     shareFile,

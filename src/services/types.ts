@@ -1,3 +1,4 @@
+import type { ComponentType } from "react"
 import type { View } from "react-native"
 
 import type { Recorder } from "@/lib/media/recorder"
@@ -15,10 +16,21 @@ export interface SharedFile {
   fileName: string
 }
 
+export interface DatePickerProps {
+  label: string
+  value: Date
+  maximumDate: Date
+  onChange(date: Date): void
+  /** Called by a picker that is a dialog, when it closes. The owner then unmounts it. */
+  onClose(): void
+}
+
 /** Every capability that differs outside a phone. `<App>` receives one implementation of each. */
 export interface Services extends DeviceServices {
   screenReader: ScreenReader
   recorder: Recorder
+  /** The system's date picker, shown for as long as it is mounted. */
+  DatePicker: ComponentType<DatePickerProps>
   /** Throws `DiskFullError` when there is too little space to capture a photo or a recording. */
   assertFreeDiskSpace(): void
   /** Opens the app's page in the system settings. */

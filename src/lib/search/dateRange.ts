@@ -5,10 +5,10 @@ import type { NoteFilter } from "@/lib/notes/types"
 export const DATE_PRESETS = ["today", "last7Days", "last30Days", "thisYear"] as const
 export type DatePreset = (typeof DATE_PRESETS)[number]
 
-/** Inclusive calendar days in the device's time zone. A `null` end is open. */
+/** Inclusive calendar days in the device's time zone. */
 export interface CustomDateRange {
-  from: Date | null
-  to: Date | null
+  from: Date
+  to: Date
 }
 
 export type DateRange = DatePreset | CustomDateRange
@@ -29,7 +29,7 @@ export function getDateBounds(
     return { createdFrom: PRESET_STARTS[range](dayjs(now)).startOf("day").toISOString() }
   }
   return {
-    createdFrom: range.from ? dayjs(range.from).startOf("day").toISOString() : undefined,
-    createdTo: range.to ? dayjs(range.to).endOf("day").toISOString() : undefined,
+    createdFrom: dayjs(range.from).startOf("day").toISOString(),
+    createdTo: dayjs(range.to).endOf("day").toISOString(),
   }
 }

@@ -15,6 +15,14 @@ describe("listFilterValues", () => {
     ])
   })
 
+  it("lists only the chapters of the given source", async () => {
+    const account = await createOfflineAccount()
+    await createNotes(account, [{ chapter: "أ", sourceId: "source" }, { chapter: "ب" }])
+    expect(await listFilterValues(account, "chapter", "source")).toEqual([
+      { value: "أ", noteCount: 1 },
+    ])
+  })
+
   it("counts a note under each of its sciences", async () => {
     const account = await createOfflineAccount()
     await createNotes(account, [{ scienceIds: ["arabic.syntax", "fiqh.worship"] }])

@@ -1,4 +1,5 @@
 import type { Account } from "@/lib/account/account"
+import { buildNoteFilter } from "@/lib/notes/filter"
 
 /** The indexed column behind each filter that takes one of the account's own values. */
 const COLUMNS = {
@@ -17,11 +18,23 @@ export interface FilterValue {
   noteCount: number
 }
 
-/** The values of `field` that at least one note has, most used first. */
-export function listFilterValues(account: Account, field: FilterField): Promise<FilterValue[]> {
+export const FILTER_FIELDS = Object.keys(COLUMNS) as FilterField[]
+
+/**
+ * The values of `field` that at least one note has, most used first. A chapter belongs to its
+ * source, so `sourceId` narrows the chapters.
+ */
+export function listFilterValues(
+  account: Account,
+  field: FilterField,
+  sourceId?: string
+): Promise<FilterValue[]> {
   const { table, column } = COLUMNS[field]
+  const scope = buildNoteFilter(field === "chapter" ? { sourceId } : {})
   return account.database.query(
     `SELECT ${column} AS value, count(*) AS noteCount FROM ${table}
-     WHERE ${column} IS NOT NULL GROUP BY ${column} ORDER BY noteCount DESC, value`
+     WHERE ${column} IS NOT NULL AND ${scope.sql}
+     GROUP BY ${column} ORDER BY noteCount DESC, value`,
+    scope.parameters
   )
 }

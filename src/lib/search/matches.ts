@@ -19,6 +19,17 @@ export interface MatchingWord {
 const WORD_DELIMITER = "\u001F"
 const WORDS = new RegExp(`[^\\s${WORD_DELIMITER}]+`, "g")
 
+function containsTerm(spellings: string, term: SearchTerm): boolean {
+  return term.spellings.some(spelling => spellings.includes(spelling))
+}
+
+/** Whether `text` matches as a note with that text would. */
+export function containsTerms(text: string, terms: SearchTerm[]): boolean {
+  if (terms.length === 0) return true
+  const spellings = getSpellings(text).join(" ")
+  return terms.every(term => containsTerm(spellings, term))
+}
+
 /** The words of `text` that contain at least one of `terms`, in order. */
 export function findMatchingWords(text: string, terms: SearchTerm[]): MatchingWord[] {
   const words = [...text.matchAll(WORDS)]
@@ -28,7 +39,7 @@ export function findMatchingWords(text: string, terms: SearchTerm[]): MatchingWo
   )
   return words.flatMap((word, index) => {
     const spellings = spelledTexts.map(spelledWords => spelledWords[index]).join(" ")
-    const wordTerms = terms.filter(term => term.spellings.some(value => spellings.includes(value)))
+    const wordTerms = terms.filter(term => containsTerm(spellings, term))
     return wordTerms.length > 0 ? [{ text: word[0], start: word.index, terms: wordTerms }] : []
   })
 }
