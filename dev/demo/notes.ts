@@ -1,5 +1,7 @@
 import type { SourceContent } from "@/lib/sources/types"
 
+import type { DemoMediaFile } from "./media"
+
 type DemoSource = Pick<SourceContent, "name" | "kind"> & { author?: string }
 
 export const DEMO_SOURCES = {
@@ -24,6 +26,7 @@ export interface DemoNote {
   chapter?: string
   pageReference?: string
   series?: string
+  mediaFile?: DemoMediaFile
 }
 
 const PURITY_LESSON = {
@@ -37,6 +40,10 @@ const STUDY_SERIES = "طريق طالب العلم"
 export const DEMO_NOTES: DemoNote[] = [
   { ageInDays: 0, title: "النية أصل العمل", source: "jami", speaker: "ابن رجب", chapter: "الإخلاص", pageReference: "١ / ٥٩", scienceIds: ["hadith.commentary", "conduct.purification"],
     body: "إِنَّمَا الأَعْمَالُ بِالنِّيَّاتِ، وَإِنَّمَا لِكُلِّ امْرِئٍ مَا نَوَى. وهو أحد الأحاديث التي عليها مدار الدين.\n\nوالنية في كلام العلماء بمعنيين: تمييز العبادات بعضها من بعض، وتمييز المقصود بالعمل." },
+  { ageInDays: 0.02, title: "أقسام المياه", source: "umdah", scienceIds: ["fiqh.worship"], chapter: "الطهارة", mediaFile: "lesson.aac",
+    body: "" },
+  { ageInDays: 0.04, title: "من كتب شيئًا قرّ", source: "talim", chapter: "الاستفادة", pageReference: "١١٩", scienceIds: ["scholarship.etiquette"], mediaFile: "book-page.jpg",
+    body: "طريق الاستفادة أن يكون مع الطالب في كل وقت محبرة، حتى يكتب ما يسمع من الفوائد." },
   { ageInDays: 1, title: "التكرار المتباعد", source: "learning", scienceIds: ["psychology.cognitive"], series: STUDY_SERIES,
     body: "المراجعة على فترات متباعدة أثبت للمحفوظ من تكراره في جلسة واحدة.\nSpaced repetition beats cramming.\nللمزيد: https://ar.wikipedia.org/wiki/تكرار_متباعد" },
   { ageInDays: 2, title: "قيد العلم", source: "shafii", speaker: "الشافعي", scienceIds: ["literature.poetry", "scholarship.etiquette"], series: STUDY_SERIES,
@@ -48,6 +55,10 @@ export const DEMO_NOTES: DemoNote[] = [
   { ageInDays: 5, title: "فروض الوضوء", ...PURITY_LESSON, chapter: "الوضوء",
     body: "ستة: غسل الوجه، وغسل اليدين إلى المرفقين، ومسح الرأس، وغسل الرجلين إلى الكعبين، والترتيب، والموالاة." },
   { ageInDays: 6, body: "راجِع الفرق بين الشرط والركن قبل درس الخميس." },
+  { ageInDays: 6, title: "أقسام الكلمة", source: "alfiyyah", chapter: "الكلام وما يتألف منه", scienceIds: ["arabic.syntax"], mediaFile: "whiteboard.jpg",
+    body: "من سبورة الدرس: لكل قسم علامة تميّزه." },
+  { ageInDays: 7, title: "أشرح لنفسي بعد كل باب", scienceIds: ["psychology.cognitive"], mediaFile: "idea.aac",
+    body: "خاطرة في طريق العودة من الدرس." },
   { ageInDays: 8, title: "العبرة بالخاتمة", source: "jami", speaker: "ابن رجب", chapter: "القدر", pageReference: "١ / ١٥٣", scienceIds: ["hadith.commentary", "conduct.heart-softeners"],
     body: "وَإِنَّمَا الأَعْمَالُ بِالخَوَاتِيمِ، فلا يغترّ عامل بعمله." },
   { ageInDays: 9, title: "الآنية", ...PURITY_LESSON, chapter: "الطهارة",

@@ -7,6 +7,7 @@ import { saveSource } from "@/lib/sources/sources"
 import { getBuiltInScience } from "@/lib/taxonomy/builtIn"
 
 import { createNotes } from "../../test/support/noteFactory"
+import { addDemoMedia } from "./media"
 import { DEMO_NOTES, DEMO_SOURCES } from "./notes"
 
 function getSpecialtyId(scienceId: string): string {
@@ -26,10 +27,14 @@ export async function seedDemoAccount(account: Account): Promise<void> {
   }
 
   const notes = [...DEMO_NOTES].sort((first, second) => second.ageInDays - first.ageInDays)
+  const attachments = await Promise.all(
+    notes.map(note => note.mediaFile && addDemoMedia(account, note.mediaFile))
+  )
   const noteIds = await createNotes(
     account,
-    notes.map(({ ageInDays, source, series, scienceIds = [], ...content }) => ({
+    notes.map(({ ageInDays, source, series, mediaFile, scienceIds = [], ...content }, index) => ({
       ...content,
+      ...attachments[index],
       scienceIds,
       specialtyIds: [...new Set(scienceIds.map(getSpecialtyId))],
       sourceId: (source && sourceIds.get(source)) ?? null,

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 
 import { usePagedQuery } from "@/components/app/useAccountQuery"
 import { DraftBanner } from "@/components/editor/DraftBanner"
+import { CaptureRecoverySheet } from "@/components/media/CaptureRecoverySheet"
 import { NewNoteChoices } from "@/components/notes/NewNoteChoices"
 import { NoteList } from "@/components/notes/NoteList"
 import { InitialSyncProgress } from "@/components/sync/InitialSyncProgress"
@@ -35,6 +36,7 @@ export function HomeScreen(): ReactNode {
       </TabHeader>
       <InitialSyncProgress className="mx-4 mb-1.5" />
       <DraftBanner />
+      <CaptureRecoverySheet />
       {isAccountEmpty ? (
         <EmptyState title={t("notes.emptyTitle")} message={t("notes.emptyMessage")}>
           <NewNoteChoices />

@@ -26,7 +26,7 @@ export function NoteEditorScreen({ route }: RootScreenProps<"NoteEditor">): Reac
   if (draft) {
     return (
       <Screen background="card">
-        <NoteEditor draft={draft} />
+        <NoteEditor draft={draft} capture={route.params.capture} />
       </Screen>
     )
   }

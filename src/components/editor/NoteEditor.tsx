@@ -3,6 +3,9 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { useAccountMutation } from "@/components/app/useAccountMutation"
+import { EditorMedia } from "@/components/media/EditorMedia"
+import { MediaToolbarButtons } from "@/components/media/MediaToolbarButtons"
+import { useMediaEditor } from "@/components/media/useMediaEditor"
 import { Banner } from "@/components/ui/Banner"
 import { Button } from "@/components/ui/Button"
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet"
@@ -10,6 +13,7 @@ import { StackHeader } from "@/components/ui/Header"
 import { ScrollContent } from "@/components/ui/ScrollContent"
 import { showToast } from "@/components/ui/toastStore"
 import { getErrorMessage } from "@/i18n/errorMessage"
+import type { MediaKind } from "@/lib/media/types"
 import { discardDraft, saveDraft } from "@/lib/notes/drafts"
 import type { Draft, NoteContent } from "@/lib/notes/types"
 import { useViewport } from "@/theme/viewport"
@@ -20,10 +24,17 @@ import { TitleInput } from "./TitleInput"
 import { useLeaveGuard } from "./useLeaveGuard"
 import { useNoteForm } from "./useNoteForm"
 
-export function NoteEditor({ draft }: { draft: Draft }): ReactNode {
+interface NoteEditorProps {
+  draft: Draft
+  /** Opens the camera or the recorder at once. */
+  capture?: MediaKind
+}
+
+export function NoteEditor({ draft, capture }: NoteEditorProps): ReactNode {
   const { t } = useTranslation()
   const { isWide } = useViewport()
   const { form, hasChanges, draftError } = useNoteForm(draft)
+  const mediaEditor = useMediaEditor(form, draft.noteId, capture)
   const guard = useLeaveGuard(hasChanges)
   const discarding = useAccountMutation(discardDraft, { onSuccess: guard.leave })
   const saving = useAccountMutation(
@@ -44,7 +55,13 @@ export function NoteEditor({ draft }: { draft: Draft }): ReactNode {
   return (
     <>
       <StackHeader leading="close">
-        <Button size="compact" label={t("common.save")} className="me-2.5" onPress={saveNote} />
+        <Button
+          size="compact"
+          label={t("common.save")}
+          className="me-2.5"
+          disabled={mediaEditor.isPreparingPhoto}
+          onPress={saveNote}
+        />
       </StackHeader>
       <ScrollContent className={isWide ? "max-w-300 flex-row gap-6 pb-20" : "pb-20"}>
         <View className={isWide ? "flex-1 gap-1" : "grow gap-1"}>
@@ -52,10 +69,13 @@ export function NoteEditor({ draft }: { draft: Draft }): ReactNode {
             <Banner icon="circle-alert" hue="red" message={getErrorMessage(draftError)} />
           )}
           <TitleInput form={form} />
-          <BodyInput form={form} autoFocus={draft.isNew} />
+          <EditorMedia editor={mediaEditor} />
+          <BodyInput form={form} autoFocus={draft.isNew && !capture && !draft.content.mediaId} />
         </View>
       </ScrollContent>
-      <EditorToolbar form={form} />
+      <EditorToolbar form={form}>
+        <MediaToolbarButtons editor={mediaEditor} />
+      </EditorToolbar>
       {guard.isAsking && (
         <ConfirmSheet
           title={t("editor.leaveTitle")}

@@ -10,7 +10,7 @@ import type { NoteType } from "@/lib/notes/types"
 
 import { NOTE_TYPE_APPEARANCE } from "./noteAppearance"
 
-const NOTE_TYPES: NoteType[] = ["text"]
+const NOTE_TYPES: NoteType[] = ["text", "image", "audio"]
 
 /** One button for each kind of note, which goes straight to its capture. */
 export function NewNoteChoices(): ReactNode {
@@ -23,7 +23,9 @@ export function NewNoteChoices(): ReactNode {
           key={type}
           label={t(`notes.types.${type}`)}
           className="flex-1 items-center gap-1.5 rounded-card bg-card px-1 py-3.5"
-          onPress={() => navigation.navigate("NoteEditor", {})}
+          onPress={() =>
+            navigation.navigate("NoteEditor", type === "text" ? {} : { capture: type })
+          }
         >
           <IconTile {...NOTE_TYPE_APPEARANCE[type]} />
           <Text variant="label" align="center">

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react"
 
+import { NoteMedia } from "@/components/media/NoteMedia"
 import { Text } from "@/components/ui/Text"
 import { UserText } from "@/components/ui/UserText"
 import { useFormat } from "@/i18n/useFormat"
@@ -20,6 +21,7 @@ export function NoteArticle({ note }: { note: Note }): ReactNode {
       <Text variant="caption" color="muted">
         {formatDate(note.createdAt, "dateTime")}
       </Text>
+      <NoteMedia note={note} />
       <NoteBody body={note.body} />
     </>
   )

@@ -3,9 +3,13 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { PhotoThumbnail } from "@/components/media/PhotoThumbnail"
+import { RecordingSummary } from "@/components/media/RecordingSummary"
+import { UploadProgress } from "@/components/media/UploadStatus"
 import { useTaxonomy } from "@/components/sciences/useTaxonomy"
 import { Touchable } from "@/components/ui/Touchable"
 import { UserText } from "@/components/ui/UserText"
+import { useFormat } from "@/i18n/useFormat"
 import type { Note } from "@/lib/notes/types"
 
 import { NoteCardFooter } from "./NoteCardFooter"
@@ -25,6 +29,7 @@ export interface NoteCardProps {
 /** A note in a list. A screen reader reads it as one item. */
 export function NoteCard({ note, excerpt, titleElement, onOpen }: NoteCardProps): ReactNode {
   const { t } = useTranslation()
+  const { formatDuration } = useFormat()
   const navigation = useNavigation()
   const subjects = useTaxonomy().listSubjects(note)
   const title = getNoteTitle(note, t)
@@ -33,6 +38,7 @@ export function NoteCard({ note, excerpt, titleElement, onOpen }: NoteCardProps)
   const label = [
     title,
     note.type !== "text" && t(`notes.types.${note.type}`),
+    note.media?.durationSec && formatDuration(note.media.durationSec),
     hasExcerpt && excerptText,
     ...subjects.map(subject => subject.name),
     note.source?.name,
@@ -48,24 +54,34 @@ export function NoteCard({ note, excerpt, titleElement, onOpen }: NoteCardProps)
         navigation.navigate("Note", { noteId: note.id })
       }}
     >
-      <View>
-        {titleElement ?? (
-          <UserText variant="heading" numberOfLines={2}>
-            {title}
-          </UserText>
-        )}
-        {hasExcerpt &&
-          (excerpt?.element ?? (
-            <UserText variant="excerpt" numberOfLines={2}>
-              {excerptText}
+      <View className="flex-row gap-3">
+        <View className="flex-1">
+          {titleElement ?? (
+            <UserText variant="heading" numberOfLines={2}>
+              {title}
             </UserText>
-          ))}
+          )}
+          {note.type === "audio" && <RecordingSummary media={note.media} />}
+          {hasExcerpt &&
+            (excerpt?.element ?? (
+              <UserText variant="excerpt" numberOfLines={2}>
+                {excerptText}
+              </UserText>
+            ))}
+        </View>
+        {note.type === "image" && note.mediaId && (
+          <View className="pt-1">
+            <PhotoThumbnail mediaId={note.mediaId} media={note.media} />
+          </View>
+        )}
       </View>
       <NoteCardFooter subjects={subjects} source={note.source} />
       {note.syncState !== "synced" && (
-        <View className="flex-row">
-          <SyncStateChip state={note.syncState} />
-        </View>
+        <UploadProgress media={note.media}>
+          <View className="flex-row">
+            <SyncStateChip state={note.syncState} />
+          </View>
+        </UploadProgress>
       )}
     </Touchable>
   )

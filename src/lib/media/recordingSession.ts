@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla"
 
-import { createMutex } from "@/lib/database/mutex"
+import { createSemaphore } from "@/lib/database/semaphore"
 import { MAX_RECORDING_MS } from "@/lib/media/captureLimits"
 import { DiskFullError } from "@/lib/media/diskFullError"
 import type { Recorder } from "@/lib/media/recorder"
@@ -55,7 +55,7 @@ export class RecordingSession {
   private isOpen = false
   private sampleTimer: ReturnType<typeof setInterval> | null = null
   /** One operation at a time, so a double tap cannot start or stop a segment twice. */
-  private readonly runExclusive = createMutex()
+  private readonly runExclusive = createSemaphore(1)
 
   constructor(
     private readonly recorder: Recorder,
