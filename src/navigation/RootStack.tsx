@@ -4,6 +4,7 @@ import type { ReactNode } from "react"
 import { AboutScreen } from "@/screens/AboutScreen"
 import { ConflictScreen } from "@/screens/ConflictScreen"
 import { NoteEditorScreen } from "@/screens/NoteEditorScreen"
+import { NoteGroupScreen } from "@/screens/NoteGroupScreen"
 import { NoteScreen } from "@/screens/NoteScreen"
 import { PhotoViewerScreen } from "@/screens/PhotoViewerScreen"
 import { SourcesScreen } from "@/screens/SourcesScreen"
@@ -30,6 +31,7 @@ export function RootStack(): ReactNode {
         component={PhotoViewerScreen}
         options={{ animation: "fade" }}
       />
+      <Stack.Screen name="NoteGroup" component={NoteGroupScreen} />
       <Stack.Screen name="Sources" component={SourcesScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="Conflict" component={ConflictScreen} />

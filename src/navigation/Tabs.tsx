@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import type { ReactNode } from "react"
 
+import { BrowseScreen } from "@/screens/BrowseScreen"
 import { HomeScreen } from "@/screens/HomeScreen"
 import { SearchScreen } from "@/screens/SearchScreen"
 import { SettingsScreen } from "@/screens/SettingsScreen"
@@ -15,6 +16,7 @@ export function Tabs(): ReactNode {
     <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Browse" component={BrowseScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   )

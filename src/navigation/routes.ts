@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
+import type { NoteGroup } from "@/lib/browse/noteGroup"
 import type { MediaKind } from "@/lib/media/types"
 
 export type SignInRoutes = {
@@ -12,6 +13,7 @@ export type SignInRoutes = {
 export type TabRoutes = {
   Home: undefined
   Search: undefined
+  Browse: undefined
   Settings: undefined
 }
 
@@ -21,6 +23,7 @@ export type RootRoutes = {
   /** Without `noteId` it opens a new note. `capture` opens the camera or the recorder at once. */
   NoteEditor: { noteId?: string; capture?: MediaKind }
   PhotoViewer: { mediaId: string }
+  NoteGroup: { group: NoteGroup }
   Sources: undefined
   Sync: undefined
   Conflict: { copyId: string }

@@ -18,13 +18,22 @@ const DISPLAYED_TABLES = `
     conflict_of_id TEXT,
     created_at TEXT NOT NULL,
     updated_at TEXT NOT NULL,
+    -- Browse's sort keys, derived from title, chapter ('' for none) and page_reference.
+    title_key TEXT,
+    chapter_key TEXT NOT NULL,
+    page_key TEXT NOT NULL,
     body TEXT NOT NULL
   );
   CREATE INDEX notes_by_date ON notes (created_at);
+  CREATE INDEX notes_by_update ON notes (updated_at);
   CREATE INDEX notes_by_type ON notes (type, created_at);
   CREATE INDEX notes_by_source ON notes (source_id, created_at);
   CREATE INDEX notes_by_speaker ON notes (speaker, created_at);
   CREATE INDEX notes_by_chapter ON notes (chapter, created_at);
+  CREATE INDEX notes_by_title ON notes (title_key) WHERE title_key IS NOT NULL;
+  CREATE INDEX notes_by_page ON notes (source_id, chapter_key, page_key, created_at)
+    WHERE source_id IS NOT NULL;
+  CREATE INDEX notes_without_title ON notes (created_at) WHERE title IS NULL;
   CREATE INDEX notes_by_media ON notes (media_id) WHERE media_id IS NOT NULL;
   CREATE INDEX notes_by_original ON notes (conflict_of_id) WHERE conflict_of_id IS NOT NULL;
   CREATE INDEX notes_without_specialty ON notes (created_at) WHERE specialty_ids = '[]';
@@ -44,11 +53,13 @@ const DISPLAYED_TABLES = `
   CREATE TABLE sources (
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL,
+    name_key TEXT NOT NULL,
     kind TEXT,
     author TEXT,
     isbn TEXT,
     created_at TEXT NOT NULL
   );
+  CREATE INDEX sources_by_name ON sources (name_key, id);
 
   CREATE TABLE sciences (id TEXT PRIMARY KEY, specialty_id TEXT NOT NULL, name TEXT NOT NULL);
 

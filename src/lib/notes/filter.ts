@@ -34,5 +34,6 @@ export function buildNoteFilter(filter: NoteFilter = {}): SqlFragment {
   }
   if (filter.specialtyId === null) conditions.push("notes.specialty_ids = '[]'")
   if (filter.sourceId === null) conditions.push("notes.source_id IS NULL")
+  if (filter.title === null) conditions.push("notes.title IS NULL")
   return { sql: conditions.join(" AND ") || "true", parameters }
 }

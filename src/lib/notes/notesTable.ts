@@ -1,7 +1,10 @@
+import { createPageKey } from "@/lib/browse/pageKey"
+import { createTitleKey } from "@/lib/browse/titleKey"
 import { JSON_LIST, upsertRows } from "@/lib/database/rows"
 import type { NoteContent } from "@/lib/notes/types"
 import { indexNotes, unindexNotes } from "@/lib/search/searchIndex"
 import type { RecordTable } from "@/lib/sync/records"
+import { normalizeText } from "@/lib/text/normalize"
 
 export interface NoteFields extends NoteContent {
   conflictOfId: string | null
@@ -26,6 +29,9 @@ export const notesTable: RecordTable<NoteFields> = {
       conflict_of_id: note.conflictOfId,
       created_at: note.createdAt,
       updated_at: note.updatedAt,
+      title_key: note.title === null ? null : createTitleKey(note.title),
+      chapter_key: normalizeText(note.chapter ?? ""),
+      page_key: createPageKey(note.pageReference),
       body: note.body,
     }))
     await upsertRows(transaction, "notes", ["id"], rows)

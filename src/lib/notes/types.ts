@@ -45,6 +45,7 @@ export interface NoteFilter {
   specialtyId?: string | null
   scienceId?: string
   sourceId?: string | null
+  title?: null
   speaker?: string
   chapter?: string
   type?: NoteType

@@ -1,3 +1,4 @@
+import { createTitleKey } from "@/lib/browse/titleKey"
 import { deleteRows, upsertRows } from "@/lib/database/rows"
 import type { SourceContent } from "@/lib/sources/types"
 import type { RecordTable } from "@/lib/sync/records"
@@ -16,6 +17,7 @@ export const sourcesTable: RecordTable<SourceFields> = {
       sources.map(({ id, name, kind, author, isbn, createdAt }) => ({
         id,
         name,
+        name_key: createTitleKey(name),
         kind,
         author,
         isbn,

@@ -1,0 +1,37 @@
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+
+import { usePagedQuery } from "@/components/app/useAccountQuery"
+import { getSourceIcon } from "@/components/sources/sourceIcons"
+import { IconTile } from "@/components/ui/IconTile"
+import { listSourceGroups, type SourceGroup } from "@/lib/browse/sourceGroups"
+
+import { GroupList } from "./GroupList"
+import { GroupRow } from "./GroupRow"
+
+function SourceRow({ source, noteCount }: SourceGroup): ReactNode {
+  const { t } = useTranslation()
+  const hue = source ? "teal" : undefined
+  return (
+    <GroupRow
+      group={{ kind: "source", value: source?.id ?? null }}
+      name={source?.name ?? t("browse.noSource")}
+      subtitle={source?.author ?? (source?.kind && t(`sources.kinds.${source.kind}`))}
+      noteCount={noteCount}
+      hue={hue}
+      tile={<IconTile icon={source ? getSourceIcon(source.kind) : "inbox"} hue={hue} />}
+    />
+  )
+}
+
+export function SourceGroups(): ReactNode {
+  const groups = usePagedQuery(["sourceGroups"], listSourceGroups)
+  return (
+    <GroupList
+      query={groups}
+      pages={groups}
+      getKey={group => group.source?.id ?? "none"}
+      renderItem={group => <SourceRow {...group} />}
+    />
+  )
+}

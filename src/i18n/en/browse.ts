@@ -1,0 +1,20 @@
+export const browse = {
+  segmentsLabel: "Browse by",
+  segments: {
+    source: "Source",
+    science: "Science",
+    title: "Title",
+  },
+  manageSources: "Manage sources",
+  noSource: "No source",
+  unclassified: "Unclassified",
+  untitled: "Untitled",
+  noChapter: "No chapter",
+  letter: "Letter {{letter}}",
+  numbers: "Numbers and symbols",
+  listSeparator: ", ",
+  emptyTitle: "Nothing to browse yet",
+  emptyMessage: "Your notes gather here under their sources, sciences and titles.",
+  emptyGroupTitle: "No notes here",
+  emptyGroupMessage: "They were deleted or classified elsewhere.",
+}

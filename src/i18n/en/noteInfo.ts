@@ -1,0 +1,23 @@
+export const noteInfo = {
+  title: "Note info",
+  expand: "Expand to full screen",
+  collapse: "Collapse",
+  fields: {
+    source: "Source",
+    author: "Author",
+    chapter: "Chapter",
+    page: "Page",
+    speaker: "Speaker",
+    specialty: "Specialty",
+    science: "Science",
+    created: "Added",
+    updated: "Edited",
+    sync: "Sync",
+  },
+  synced: "Saved to your account",
+  failed: "This note could not be uploaded. It is safe on this device.",
+  conflict: "This copy was kept when the note changed on two devices.",
+  review: "Review",
+  compare: "Compare",
+  copyWithCitation: "Copy with citation",
+}

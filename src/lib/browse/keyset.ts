@@ -1,0 +1,21 @@
+import type { Page } from "@/lib/notes/types"
+import type { SqlValue } from "@/lib/services"
+
+export const PAGE_SIZE = 30
+
+/** One row more than a page, which shows whether another page follows. */
+export const PAGE_LIMIT = `LIMIT ${PAGE_SIZE + 1}`
+
+/** The sort key that `cursor` encodes, or `firstKey` for the first page. */
+export function parseCursor<Key extends SqlValue[]>(cursor: string | null, firstKey: Key): Key {
+  return cursor === null ? firstKey : JSON.parse(cursor)
+}
+
+/** The page of `rows`, which were selected with `PAGE_LIMIT` in the order of `getKey`. */
+export function createPage<Row>(rows: Row[], getKey: (row: Row) => SqlValue[]): Page<Row> {
+  const items = rows.slice(0, PAGE_SIZE)
+  return {
+    items,
+    nextCursor: rows.length > PAGE_SIZE ? JSON.stringify(getKey(items.at(-1)!)) : null,
+  }
+}
