@@ -1,5 +1,5 @@
 import { createReadStream } from "node:fs"
-import { createInterface } from "node:readline"
+import { PassThrough, pipeline } from "node:stream"
 
 import { createGunzip } from "node:zlib"
 import pg from "pg"
@@ -45,7 +45,16 @@ export async function importDumps(databaseUrl: string, paths: string[]): Promise
   }
 }
 
-function readLines(path: string): AsyncIterable<string> {
-  const file = createReadStream(path)
-  return createInterface({ input: path.endsWith(".gz") ? file.compose(createGunzip()) : file })
+/** Not `readline`, whose iterator hangs when the input fails while it is paused. */
+async function* readLines(path: string): AsyncGenerator<string> {
+  const decompressor = path.endsWith(".gz") ? createGunzip() : new PassThrough()
+  // An error destroys `decompressor`, so the loop below throws it.
+  pipeline(createReadStream(path), decompressor, () => {})
+  let remainder = ""
+  for await (const chunk of decompressor.setEncoding("utf8")) {
+    const lines = `${remainder}${chunk}`.split("\n")
+    remainder = lines.pop() ?? ""
+    yield* lines
+  }
+  if (remainder !== "") yield remainder
 }

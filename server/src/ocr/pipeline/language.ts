@@ -2,8 +2,11 @@ import { cropColumns, type GrayImage } from "./image.js"
 import type { Language, LineRecognizer, Word } from "./line-recognizer.js"
 import { getSum } from "./statistics.js"
 
-/** A line at least this legible is not read again in the other language. */
-const RELIABLE_LEGIBILITY = 50
+/**
+ * A line at least this legible is not read again in the other language. Arabic's threshold is lower:
+ * a line with a few Arabic words is Arabic, however many English terms it has.
+ */
+const RELIABLE_LEGIBILITY = { ara: 35, eng: 75 }
 const RELIABLE_WORD_CONFIDENCE = 90
 const DOUBTFUL_WORD_CONFIDENCE = 20
 const MIN_REPLACEMENT_CONFIDENCE = 75
@@ -31,9 +34,10 @@ export async function readLine(
     return { language, words, legibility: getLegibility(words, image) }
   }
   const expected = await read(expectedLanguage)
-  if (expected.legibility >= RELIABLE_LEGIBILITY) return expected
+  if (expected.legibility >= RELIABLE_LEGIBILITY[expectedLanguage]) return expected
   const other = await read(OTHER_LANGUAGE[expectedLanguage])
-  return other.legibility > expected.legibility ? other : expected
+  const isReliable = other.legibility >= RELIABLE_LEGIBILITY[other.language]
+  return isReliable || other.legibility > expected.legibility ? other : expected
 }
 
 /** Reads runs of doubtful words in the other language, and keeps the more confident reading. */

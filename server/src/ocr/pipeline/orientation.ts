@@ -14,7 +14,6 @@ import type { Language, LineRecognizer } from "./line-recognizer.js"
 import { findLines, type TextLine } from "./lines.js"
 import { estimateLineAngle } from "./skew.js"
 import { findMaximum, getSum } from "./statistics.js"
-import { removeVowelStrokes } from "./vowel-strokes.js"
 
 /** In pixels. Smaller shapes are grain, or too small to read. */
 const MIN_LETTER_HEIGHT = 7
@@ -61,9 +60,7 @@ export async function findUprightPage(
 export function analyzeLayout(image: LabelledImage): Layout<TextLine[]> {
   const letterHeight = estimateLetterHeight(image.components)
   const text = image.components.filter(component => !isGraphic(component, letterHeight))
-  return mapLayout(splitColumns(text, letterHeight), block =>
-    findLines(image, block, letterHeight).map(line => removeVowelStrokes(image, line))
-  )
+  return mapLayout(splitColumns(text, letterHeight), block => findLines(image, block, letterHeight))
 }
 
 async function samplePage(image: LabelledImage, recognizeLine: LineRecognizer): Promise<Page> {
