@@ -16,6 +16,7 @@ test("a photo note", async ({ openDevice, capture }) => {
   await capture(phone, "media-editor-photo")
 
   await phone.press(t("media.photo.crop"))
+  await capture(phone, "media-crop-opened")
   await phone.getControl(t("media.crop.edges.bottom"), "slider").hover()
   await page.mouse.down()
   await page.mouse.move(180, page.viewportSize()!.height * 0.5, { steps: 5 })
@@ -68,6 +69,7 @@ test("a voice note", async ({ openDevice, capture }) => {
 
   await phone.page.route("**/media", () => undefined)
   await phone.press(t("common.save"))
+  await expect(phone.getText(t("media.upload.uploading", { percent: "" }).trim())).toBeVisible()
   await capture(phone, "media-home-uploading")
 })
 
@@ -79,6 +81,7 @@ test("media from another device", async ({ account, openDevice, capture }) => {
   await account.sync.syncNow()
   const phone = await openDevice()
   const { t, page } = phone
+  await expect(phone.getCard("أقسام الكلمة").locator("img")).toBeVisible()
   await capture(phone, "media-home")
 
   await phone.setAirplaneMode(true)

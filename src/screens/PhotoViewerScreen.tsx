@@ -21,14 +21,22 @@ export function PhotoViewerScreen({
   return (
     <View className="flex-1 bg-black" onAccessibilityEscape={navigation.goBack}>
       <StatusBar style="light" />
-      <IconButton
-        icon="x"
-        color="white"
-        label={t("common.close")}
-        className="absolute z-10 bg-[#222228e6]"
-        style={{ top: insets.top + 8, start: Math.max(insets.left, insets.right) + 12 }}
-        onPress={navigation.goBack}
-      />
+      <View
+        className="absolute inset-x-0 z-10 flex-row"
+        style={{
+          top: insets.top + 8,
+          paddingHorizontal: Math.max(insets.left, insets.right) + 12,
+          pointerEvents: "box-none",
+        }}
+      >
+        <IconButton
+          icon="x"
+          color="white"
+          label={t("common.close")}
+          className="bg-black/70"
+          onPress={navigation.goBack}
+        />
+      </View>
       {file.state === "ready" ? (
         <ZoomablePhoto uri={file.uri} />
       ) : (

@@ -13,7 +13,6 @@ import {
   startCall,
 } from "../../test/phone/expoAudio"
 
-jest.mock("expo-audio", () => require("../../test/phone/expoAudio"))
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }))
 
 let session: RecordingSession

@@ -91,7 +91,7 @@ export function CropFrame(props: CropFrameProps): ReactNode {
   return (
     <View className="absolute inset-0">
       <View
-        className="absolute border-[#00000099]"
+        className="absolute border-black/60"
         style={{
           ...size,
           left: CROP_FRAME_MARGIN,

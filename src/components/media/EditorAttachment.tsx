@@ -26,13 +26,14 @@ export function EditorAttachment({ editor, kind, mediaId }: EditorAttachmentProp
   const file = useMediaFile(mediaId, media)
   const isPhoto = kind === "image"
   return (
-    <View className="gap-2">
+    <View className="gap-2 py-1">
       <MediaContent
         kind={kind}
         media={media}
         file={file}
         title={t("notes.untitled.audio")}
         maxPhotoHeight={EDITOR_PHOTO_HEIGHT}
+        playButtonVariant="tinted"
       />
       <View className="flex-row flex-wrap gap-2">
         {isPhoto && (

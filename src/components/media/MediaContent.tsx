@@ -15,6 +15,7 @@ interface MediaContentProps {
   /** Names a recording on the lock screen. */
   title: string
   maxPhotoHeight: number
+  playButtonVariant: "raised" | "tinted"
 }
 
 /** A photo, a player, or the state of its download. */
@@ -24,6 +25,7 @@ export function MediaContent({
   file,
   title,
   maxPhotoHeight,
+  playButtonVariant,
 }: MediaContentProps): ReactNode {
   if (file.state !== "ready") return <DownloadStatus kind={kind} file={file} />
   if (!media) return <DownloadStatus kind={kind} file={{ state: "loading" }} />
@@ -37,6 +39,7 @@ export function MediaContent({
         uri={file.uri}
         durationSec={media.durationSec ?? 0}
         title={title}
+        playButtonVariant={playButtonVariant}
       />
     </View>
   )

@@ -33,6 +33,7 @@ function SavedMedia({
         file={file}
         title={getNoteTitle(note, t)}
         maxPhotoHeight={height * MAX_PHOTO_VIEWPORT_FRACTION}
+        playButtonVariant="raised"
       />
       {note.media && <UploadStatus noteId={note.id} media={note.media} />}
     </View>

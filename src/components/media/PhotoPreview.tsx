@@ -36,7 +36,7 @@ export function PhotoPreview({ mediaId, uri, maxHeight }: PhotoPreviewProps): Re
         style={{ flex: 1 }}
         onLoad={({ source }) => setAspectRatio(source.width / source.height)}
       />
-      <View className="absolute end-2 bottom-2 rounded-chip bg-[#00000099] p-1.5">
+      <View className="absolute end-2 top-2 rounded-chip bg-black/50 p-1.5">
         <Icon name="maximize-2" size={16} color="white" />
       </View>
     </Touchable>

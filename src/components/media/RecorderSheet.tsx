@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from "react"
+import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useStore } from "zustand"
@@ -30,9 +30,6 @@ export function RecorderSheet(props: RecordingOptions): ReactNode {
   const isRecording = phase === "recording"
 
   useAnnouncement(isRecording ? t("media.recorder.started") : null)
-  useEffect(() => {
-    if (phase === "limitReached") finish()
-  }, [phase, finish])
 
   async function pauseRecording(): Promise<void> {
     await session.pause()
@@ -48,12 +45,7 @@ export function RecorderSheet(props: RecordingOptions): ReactNode {
   if (phase === "denied") return <PermissionSheet device="microphone" onClose={props.onClose} />
   return (
     <>
-      <Sheet
-        title={t("media.recorder.title")}
-        isTitleHidden
-        isDismissible={false}
-        onClose={() => !isFinishing && finish()}
-      >
+      <Sheet title={t("media.recorder.title")} isTitleHidden isDismissible={false} onClose={finish}>
         <RecorderMeter session={session} />
         <RecorderNotice session={session} finishError={finishError} />
         <View className="flex-row items-center justify-center gap-4 pt-1.5">
@@ -70,7 +62,7 @@ export function RecorderSheet(props: RecordingOptions): ReactNode {
             label={t("media.recorder.finish")}
             className="min-w-36 shrink"
             isBusy={isFinishing}
-            onPress={() => finish()}
+            onPress={finish}
           />
           <IconButton
             icon={isRecording ? "pause" : "mic"}
@@ -86,7 +78,7 @@ export function RecorderSheet(props: RecordingOptions): ReactNode {
         <ConfirmSheet
           title={t("media.recorder.discardTitle")}
           message={t("media.recorder.discardMessage", { duration: durationToDiscard })}
-          confirm={{ label: t("media.recorder.discard"), hue: "red", onPress: () => discard() }}
+          confirm={{ label: t("media.recorder.discard"), hue: "red", onPress: discard }}
           cancelLabel={t("media.recorder.keep")}
           onClose={() => setDurationToDiscard(null)}
         />

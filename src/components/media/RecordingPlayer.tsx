@@ -20,9 +20,16 @@ interface RecordingPlayerProps {
   durationSec: number
   /** Shown on the lock screen. */
   title: string
+  /** "tinted" on a screen that has a raised button of its own. */
+  playButtonVariant: "raised" | "tinted"
 }
 
-export function RecordingPlayer({ uri, durationSec, title }: RecordingPlayerProps): ReactNode {
+export function RecordingPlayer({
+  uri,
+  durationSec,
+  title,
+  playButtonVariant,
+}: RecordingPlayerProps): ReactNode {
   const { t } = useTranslation()
   const { formatDuration } = useFormat()
   const isRtl = useDirection() === "rtl"
@@ -67,6 +74,7 @@ export function RecordingPlayer({ uri, durationSec, title }: RecordingPlayerProp
         />
         <Button
           isIconOnly
+          variant={playButtonVariant}
           hue="orange"
           icon={isPlaying ? "pause" : "play"}
           label={t(isPlaying ? "media.player.pause" : "media.player.play")}

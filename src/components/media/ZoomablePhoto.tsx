@@ -47,7 +47,7 @@ export function ZoomablePhoto({ uri }: { uri: string }): ReactNode {
         />
       </ResumableZoom>
       <View
-        className="absolute flex-row gap-1 self-center rounded-card bg-[#222228e6] p-1"
+        className="absolute flex-row gap-1 self-center rounded-card border border-white/20 bg-black/70 p-1"
         style={{ bottom: bottomInset + 12 }}
       >
         <IconButton

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from "react"
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { useAccountMutation } from "@/components/app/useAccountMutation"
@@ -41,6 +41,10 @@ export interface MediaEditor {
   removeMedia(): void
 }
 
+function hideUndoToast(toastRef: RefObject<Toast | null>): void {
+  if (useToastStore.getState().toast === toastRef.current) hideToast()
+}
+
 /** Adds, replaces and removes the photo or recording in `form`. `initialCapture` starts on mount. */
 export function useMediaEditor(
   form: NoteForm,
@@ -56,12 +60,12 @@ export function useMediaEditor(
   const undoToastRef = useRef<Toast>(null)
 
   // Undo acts on the form, so it ends with the editor.
-  useEffect(
-    () => () => {
-      if (useToastStore.getState().toast === undoToastRef.current) hideToast()
-    },
-    []
-  )
+  useEffect(() => () => hideUndoToast(undoToastRef), [])
+
+  function openSheet(nextSheet: MediaSheet | null): void {
+    if (nextSheet) hideUndoToast(undoToastRef)
+    setSheet(nextSheet)
+  }
 
   function setAttachment({ type, mediaId }: Attachment): void {
     form.setValues({ type, mediaId }, { shouldDirty: true })
@@ -125,7 +129,7 @@ export function useMediaEditor(
     sheet,
     isPreparingPhoto: storing.isPending,
     errorMessage,
-    setSheet,
+    setSheet: openSheet,
     addPhoto,
     editPhoto: (uri, edit) => storing.mutate(() => encodePhoto(uri, edit)),
     attachMedia,

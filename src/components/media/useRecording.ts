@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
+import { useStore } from "zustand"
 
 import { useAccount } from "@/components/app/accountContext"
 import { useAccountMutation } from "@/components/app/useAccountMutation"
@@ -75,11 +76,20 @@ export function useRecording({ noteId, onRecorded, onClose }: RecordingOptions):
   const finishing = useAccountMutation(finishRecording, { onSuccess: onClose, onError: undefined })
   const discarding = useAccountMutation(discardRecording, { onSuccess: onClose })
 
+  const isAtLimit = useStore(session.store, state => state.phase === "limitReached")
+  const shouldFinish = isAtLimit && finishing.isIdle && discarding.isIdle
+  const startFinishing = finishing.mutate
+  useEffect(() => {
+    if (shouldFinish) startFinishing()
+  }, [shouldFinish, startFinishing])
+
   return {
     session,
     isFinishing: finishing.isPending,
     finishError: finishing.error,
-    finish: finishing.mutate,
-    discard: discarding.mutate,
+    finish() {
+      if (!finishing.isPending) finishing.mutate()
+    },
+    discard: () => discarding.mutate(),
   }
 }

@@ -7,7 +7,7 @@ import type { Recorder } from "@/lib/media/recorder"
 import { convertDecibelsToLevel, MAX_WAVEFORM_LENGTH, resampleLevels } from "@/lib/media/waveform"
 
 const SAMPLE_INTERVAL_MS = 100
-const CHECKPOINT_INTERVAL_MS = 10_000
+const CHECKPOINT_INTERVAL_MS = 5000
 export const RECENT_LEVEL_COUNT = 48
 const DIGITAL_SILENCE_DECIBELS = -160
 const MUTED_AFTER_MS = 3000
@@ -119,6 +119,7 @@ export class RecordingSession {
       durationMs: isAtLimit ? MAX_RECORDING_MS : this.closedSegmentsMs,
       isMuted: false,
     })
+    await this.writeCheckpoint()
   }
 
   private sampleStatus(): void {
