@@ -9,6 +9,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context"
 
 import { DeviceContext } from "@/components/app/accountContext"
 import { AppFrame } from "@/components/app/AppFrame"
+import { ErrorBoundary } from "@/components/app/ErrorBoundary"
 import { SessionGate } from "@/components/app/SessionGate"
 import { i18n } from "@/i18n"
 import type { Language } from "@/i18n/language"
@@ -32,7 +33,9 @@ export function AppRoot({ services, device }: { services: Services; device: Devi
             <SafeAreaProvider>
               <KeyboardProvider>
                 <AppFrame>
-                  <SessionGate />
+                  <ErrorBoundary onError={services.reportError}>
+                    <SessionGate />
+                  </ErrorBoundary>
                 </AppFrame>
               </KeyboardProvider>
             </SafeAreaProvider>

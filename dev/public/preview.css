@@ -102,3 +102,8 @@ body {
     }
   }
 }
+
+/* The card capture measures a font's baseline with an inline image, which Tailwind makes a block. */
+body > div > img {
+  display: inline-block;
+}

@@ -1,7 +1,9 @@
 import type { Services } from "@/services/types"
 
 import { fetchUnlessOffline, network, transferUnlessOffline } from "./airplaneMode"
+import { barcodeScanner } from "./barcodeScanner"
 import { DatePicker } from "./DatePicker"
+import { pickFile } from "./documentPicker"
 import { files } from "./files"
 import { recorder } from "./recorder"
 import { screenReader } from "./screenReader"
@@ -21,11 +23,14 @@ export function createPreviewServices(options: Pick<Services, "apiUrl" | "fontSc
     transfer: transferUnlessOffline(transfer),
     screenReader,
     recorder,
+    barcodeScanner,
     DatePicker,
     // A browser reports a full disk only when a write fails.
     assertFreeDiskSpace: () => undefined,
     openSettings: async () => alert("A phone opens the app's system settings here."),
+    pickFile,
     shareFile,
+    reportError: console.error,
     createId: () => crypto.randomUUID(),
     now: Date.now,
   }

@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native"
 import { hide as hideSplashScreen } from "expo-splash-screen"
-import type { ReactNode } from "react"
+import { type ReactNode, useState } from "react"
 import { useUniwind } from "uniwind"
 
 import { SheetHost } from "@/components/ui/SheetHost"
@@ -12,15 +12,17 @@ import { useColor } from "@/theme/colors"
 export function NavigationRoot({ children }: { children: ReactNode }): ReactNode {
   const baseTheme = useUniwind().theme === "dark" ? DarkTheme : DefaultTheme
   const background = useColor("canvas")
+  const [routeName, setRouteName] = useState<string | undefined>("Tabs")
   return (
     <NavigationContainer
       direction={useDirection()}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}
       documentTitle={{ enabled: false }}
+      onStateChange={state => setRouteName(state?.routes[state.index]?.name)}
       onReady={hideSplashScreen}
     >
       <SheetHost>{children}</SheetHost>
-      <ToastHost />
+      <ToastHost isOverTabs={routeName === "Tabs"} />
     </NavigationContainer>
   )
 }

@@ -3,10 +3,13 @@ import type { ReactNode } from "react"
 
 import { AboutScreen } from "@/screens/AboutScreen"
 import { ConflictScreen } from "@/screens/ConflictScreen"
+import { DesignScreen } from "@/screens/DesignScreen"
+import { ExtractTextScreen } from "@/screens/ExtractTextScreen"
 import { NoteEditorScreen } from "@/screens/NoteEditorScreen"
 import { NoteGroupScreen } from "@/screens/NoteGroupScreen"
 import { NoteScreen } from "@/screens/NoteScreen"
 import { PhotoViewerScreen } from "@/screens/PhotoViewerScreen"
+import { SeriesDetailScreen } from "@/screens/SeriesDetailScreen"
 import { SourcesScreen } from "@/screens/SourcesScreen"
 import { SyncScreen } from "@/screens/SyncScreen"
 
@@ -31,11 +34,14 @@ export function RootStack(): ReactNode {
         component={PhotoViewerScreen}
         options={{ animation: "fade" }}
       />
+      <Stack.Screen name="ExtractText" component={ExtractTextScreen} />
       <Stack.Screen name="NoteGroup" component={NoteGroupScreen} />
+      <Stack.Screen name="SeriesDetail" component={SeriesDetailScreen} />
       <Stack.Screen name="Sources" component={SourcesScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="Conflict" component={ConflictScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Design" component={DesignScreen} />
     </Stack.Navigator>
   )
 }

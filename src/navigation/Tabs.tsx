@@ -4,6 +4,7 @@ import type { ReactNode } from "react"
 import { BrowseScreen } from "@/screens/BrowseScreen"
 import { HomeScreen } from "@/screens/HomeScreen"
 import { SearchScreen } from "@/screens/SearchScreen"
+import { SeriesScreen } from "@/screens/SeriesScreen"
 import { SettingsScreen } from "@/screens/SettingsScreen"
 
 import type { TabRoutes } from "./routes"
@@ -17,6 +18,7 @@ export function Tabs(): ReactNode {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Search" component={SearchScreen} />
       <Tab.Screen name="Browse" component={BrowseScreen} />
+      <Tab.Screen name="Series" component={SeriesScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   )

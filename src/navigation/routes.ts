@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
 import type { NoteGroup } from "@/lib/browse/noteGroup"
 import type { MediaKind } from "@/lib/media/types"
+import type { Extraction } from "@/lib/ocr/extraction"
 
 export type SignInRoutes = {
   SignIn: undefined
@@ -14,20 +15,28 @@ export type TabRoutes = {
   Home: undefined
   Search: undefined
   Browse: undefined
+  Series: undefined
   Settings: undefined
 }
 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined
-  Note: { noteId: string }
+  /** `seriesId` is the series that is being read, for a note that is in several. */
+  Note: { noteId: string; seriesId?: string }
   /** Without `noteId` it opens a new note. `capture` opens the camera or the recorder at once. */
-  NoteEditor: { noteId?: string; capture?: MediaKind }
+  NoteEditor: { noteId?: string; capture?: MediaKind; extraction?: Extraction }
+  /** Returns its result as the `extraction` parameter of the editor route with `editorKey`. */
+  ExtractText: { mediaId: string; editorKey: string; hasBody: boolean }
   PhotoViewer: { mediaId: string }
   NoteGroup: { group: NoteGroup }
+  SeriesDetail: { seriesId: string }
   Sources: undefined
+  Export: undefined
+  Import: undefined
   Sync: undefined
   Conflict: { copyId: string }
   About: undefined
+  Design: { noteId: string }
 }
 
 export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<

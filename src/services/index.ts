@@ -1,7 +1,10 @@
 import { randomUUID } from "expo-crypto"
 import { openSettings } from "expo-linking"
 
+import { barcodeScanner } from "./barcodeScanner"
 import { DatePicker } from "./DatePicker"
+import { reportError } from "./crashReporting"
+import { pickFile } from "./documentPicker"
 import { assertFreeDiskSpace, files } from "./files"
 import { network } from "./network"
 import { recorder } from "./recorder"
@@ -25,10 +28,13 @@ export function createPhoneServices(): Services {
     transfer,
     screenReader,
     recorder,
+    barcodeScanner,
     DatePicker,
     assertFreeDiskSpace,
     openSettings,
+    pickFile,
     shareFile,
+    reportError,
     createId: randomUUID,
     now: Date.now,
   }

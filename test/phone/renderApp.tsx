@@ -6,6 +6,7 @@ import { act, cleanup, configure, fireEvent, render, screen } from "@testing-lib
 import { AppRoot } from "@/App"
 import { useSheetStore } from "@/components/ui/sheetStore"
 import { type Language, useLanguageSetting } from "@/i18n/language"
+import { barcodeScanner } from "@/services/barcodeScanner"
 import { DatePicker } from "@/services/DatePicker"
 import { assertFreeDiskSpace } from "@/services/files"
 import { recorder } from "@/services/recorder"
@@ -45,10 +46,15 @@ export async function renderApp(testDevice: TestDevice, options: RenderOptions =
     ...testDevice.services,
     screenReader: { announce: jest.fn(), focus: jest.fn() },
     recorder,
+    barcodeScanner,
     DatePicker,
     assertFreeDiskSpace,
     openSettings: jest.fn(async () => undefined),
+    pickFile: async () => null,
     shareFile: jest.fn<Promise<void>, [SharedFile]>(async () => undefined),
+    reportError: jest.fn(),
+    // React Native's Jest mock reports a font scale of 2.
+    fontScale: 1,
     ...options.services,
   } satisfies Services
   useLanguageSetting.setState({ language: options.language ?? "en" })

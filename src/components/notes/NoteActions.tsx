@@ -4,9 +4,12 @@ import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { useAccountMutation } from "@/components/app/useAccountMutation"
+import { LinkToSeriesSheet } from "@/components/series/LinkToSeriesSheet"
+import type { IconName } from "@/components/ui/Icon"
 import { IconButton } from "@/components/ui/IconButton"
 import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet"
 import { showToast } from "@/components/ui/toastStore"
+import { createCitation } from "@/lib/notes/citation"
 import { deleteNote, restoreNote } from "@/lib/notes/mutations"
 import type { Note } from "@/lib/notes/types"
 
@@ -17,6 +20,7 @@ export function NoteActions({ note }: { note: Note }): ReactNode {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const [isMenuOpen, setIsMenuOpen] = useState(false)
+  const [isLinking, setIsLinking] = useState(false)
   const restoration = useAccountMutation(restoreNote)
   const deletion = useAccountMutation(deleteNote, {
     onSuccess: (_, noteId) => {
@@ -33,8 +37,13 @@ export function NoteActions({ note }: { note: Note }): ReactNode {
     showToast({ message: t("notes.copied") })
   }
 
-  const textItems: MenuItem[] = [
-    { title: t("notes.copy"), icon: "copy", hue: "teal", onPress: () => copyText(note.body) },
+  function createCopyItems(title: string, icon: IconName, text: string | null): MenuItem[] {
+    return text?.trim() ? [{ title, icon, hue: "teal", onPress: () => copyText(text) }] : []
+  }
+
+  const copyItems = [
+    ...createCopyItems(t("notes.copy"), "copy", note.body),
+    ...createCopyItems(t("noteInfo.copyWithCitation"), "quote", createCitation(note)),
   ]
   const deleteItem: MenuItem = {
     title: t("common.delete"),
@@ -46,6 +55,12 @@ export function NoteActions({ note }: { note: Note }): ReactNode {
   return (
     <>
       <IconButton
+        icon="palette"
+        label={t("share.title")}
+        onPress={() => navigation.navigate("Design", { noteId: note.id })}
+      />
+      <IconButton icon="list-plus" label={t("series.link")} onPress={() => setIsLinking(true)} />
+      <IconButton
         icon="pencil"
         label={t("common.edit")}
         onPress={() => navigation.navigate("NoteEditor", { noteId: note.id })}
@@ -55,10 +70,11 @@ export function NoteActions({ note }: { note: Note }): ReactNode {
         label={t("common.more")}
         onPress={() => setIsMenuOpen(true)}
       />
+      {isLinking && <LinkToSeriesSheet noteId={note.id} onClose={() => setIsLinking(false)} />}
       {isMenuOpen && (
         <MenuSheet
           title={getNoteTitle(note, t)}
-          items={note.body.trim() ? [...textItems, deleteItem] : [deleteItem]}
+          items={[...copyItems, deleteItem]}
           onClose={() => setIsMenuOpen(false)}
         />
       )}

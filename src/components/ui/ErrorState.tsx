@@ -9,10 +9,11 @@ import { useAnnouncement } from "./useAnnouncement"
 interface ErrorStateProps {
   title?: string
   message?: string
+  retryLabel?: string
   onRetry(): void
 }
 
-export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactNode {
+export function ErrorState({ title, message, retryLabel, onRetry }: ErrorStateProps): ReactNode {
   const { t } = useTranslation()
   const heading = title ?? t("common.loadFailedTitle")
   useAnnouncement(heading)
@@ -24,7 +25,7 @@ export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactN
     >
       <Button
         icon="refresh-cw"
-        label={t("common.retry")}
+        label={retryLabel ?? t("common.retry")}
         onPress={onRetry}
         className="self-center"
       />

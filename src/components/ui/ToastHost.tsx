@@ -12,10 +12,11 @@ import { Touchable } from "./Touchable"
 
 const DURATION_MS = 3000
 const DURATION_WITH_ACTION_MS = 10_000
-/** Clears the tab bar and the floating button above it. */
-const BOTTOM_OFFSET = 144
+/** Clears a screen's bottom button or toolbar. */
+const BOTTOM_OFFSET = 80
+const TAB_BAR_HEIGHT = 66
 
-export function ToastHost(): ReactNode {
+export function ToastHost({ isOverTabs }: { isOverTabs: boolean }): ReactNode {
   const toast = useToastStore(state => state.toast)
   const { screenReader } = useServices()
   const insets = useSafeAreaInsets()
@@ -34,7 +35,9 @@ export function ToastHost(): ReactNode {
     <View
       className="absolute inset-x-4 items-center"
       style={{
-        bottom: Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + 72),
+        bottom:
+          BOTTOM_OFFSET +
+          Math.max(insets.bottom + (isOverTabs ? TAB_BAR_HEIGHT : 0), keyboardHeight),
         pointerEvents: action ? "box-none" : "none",
       }}
     >

@@ -14,7 +14,11 @@ export const common = {
   loading: "Loading",
   loadFailedTitle: "This could not be opened",
   loadFailedMessage: "Nothing was changed or removed. Try again.",
+  crashTitle: "Something went wrong",
+  crashMessage: "Your notes and drafts are safe on this device.",
+  backToNotes: "Back to your notes",
   tooLong: "Too long: the limit is {{limit, number}} characters.",
+  required: "This cannot be empty.",
   noteCount_one: "{{count, number}} note",
   noteCount_other: "{{count, number}} notes",
   tabs: {

@@ -1,0 +1,46 @@
+import type { share as english } from "../en/share"
+import type { ArabicCatalogue } from "../types"
+
+export const share: ArabicCatalogue<typeof english> = {
+  title: "تصميم ومشاركة",
+  share: "مشاركة",
+  shape: "الشكل",
+  shapes: {
+    square: "مربّع",
+    portrait: "طولي",
+    story: "قصة",
+  },
+  background: "الخلفية",
+  backgrounds: {
+    emerald: "زمرّد",
+    parchment: "رَقّ",
+    indigo: "نيلي",
+    dusk: "شفق",
+    ink: "حبر",
+    mint: "نعناع",
+    arch: "محراب",
+    notebook: "دفتر",
+    night: "ليل",
+    zellige: "زليج",
+    medallion: "شمسة",
+    sea: "بحر",
+  },
+  font: "الخط",
+  fonts: {
+    amiri: "أميري",
+    naskh: "نسخ",
+    ruqaa: "رقعة",
+    kufi: "كوفي",
+    cairo: "القاهرة",
+    plex: "بلكس",
+  },
+  fontSize: "حجم الخط",
+  showSource: "إظهار المصدر",
+  noSource: "ليس لهذه الفائدة مصدر ولا قائل ولا صفحة",
+  truncated: "تتسع البطاقة لـ{{limit, number}} حرف، فاختُصر النص وخُتم بنقاط.",
+  failed: "تعذّرت مشاركة الصورة.",
+  noTextTitle: "البطاقة تحتاج إلى نص",
+  noTextMessage: "اكتب خلاصة هذا التسجيل في الفائدة، ثم عُد لتصميمها.",
+  noTextInPhotoNote: "استخرج نص الصورة أو اكتب نصًّا، ثم عُد لتصميمها.",
+  addText: "أضف نصًّا",
+}
