@@ -1,25 +1,16 @@
-import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import { Button } from "@/components/ui/Button"
-import { EmptyState } from "@/components/ui/EmptyState"
+import { GoBackState } from "@/components/ui/GoBackState"
 
 /** Shown once the last note has left an open group. */
 export function EmptyGroup(): ReactNode {
   const { t } = useTranslation()
-  const navigation = useNavigation()
   return (
-    <EmptyState
+    <GoBackState
       icon="library"
       title={t("browse.emptyGroupTitle")}
       message={t("browse.emptyGroupMessage")}
-    >
-      <Button
-        label={t("notes.goBack")}
-        className="self-center"
-        onPress={() => navigation.goBack()}
-      />
-    </EmptyState>
+    />
   )
 }

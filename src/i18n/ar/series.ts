@@ -6,7 +6,6 @@ export const series: ArabicCatalogue<typeof english> = {
   confirmCreate: "إنشاء",
   name: "اسم السلسلة",
   namePlaceholder: "مثل: أحكام الطهارة",
-  nameRequired: "اكتب اسمًا للسلسلة.",
   rename: "تغيير الاسم",
   delete: "حذف السلسلة",
   deleteHint: "تبقى فوائدها محفوظة",

@@ -3,7 +3,6 @@ export const series = {
   confirmCreate: "Create",
   name: "Series name",
   namePlaceholder: "For example: How to study",
-  nameRequired: "Give the series a name.",
   rename: "Rename",
   delete: "Delete series",
   deleteHint: "Its notes are kept",

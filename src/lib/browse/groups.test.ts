@@ -1,5 +1,5 @@
 import type { Account } from "@/lib/account/account"
-import { PAGE_SIZE } from "@/lib/browse/keyset"
+import { PAGE_SIZE } from "@/lib/database/keyset"
 import { countGroupNotes, listGroupNotes, type NoteGroup } from "@/lib/browse/noteGroup"
 import { listSourceGroups } from "@/lib/browse/sourceGroups"
 import { listSourceIndex } from "@/lib/browse/sourceIndex"

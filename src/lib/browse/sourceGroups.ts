@@ -1,5 +1,5 @@
 import type { Account } from "@/lib/account/account"
-import { createPage, PAGE_LIMIT, parseCursor } from "@/lib/browse/keyset"
+import { createPage, PAGE_LIMIT, parseCursor } from "@/lib/database/keyset"
 import { countNotes } from "@/lib/notes/queries"
 import type { Page } from "@/lib/notes/types"
 import type { Source } from "@/lib/sources/types"

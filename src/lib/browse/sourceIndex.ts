@@ -1,5 +1,5 @@
 import type { Account } from "@/lib/account/account"
-import { createPage, PAGE_LIMIT, PAGE_SIZE, parseCursor } from "@/lib/browse/keyset"
+import { createPage, PAGE_LIMIT, PAGE_SIZE, parseCursor } from "@/lib/database/keyset"
 import { getNotes } from "@/lib/notes/queries"
 import type { Note, Page } from "@/lib/notes/types"
 

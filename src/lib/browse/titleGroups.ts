@@ -1,5 +1,5 @@
 import type { Account } from "@/lib/account/account"
-import { createPage, PAGE_LIMIT, parseCursor } from "@/lib/browse/keyset"
+import { createPage, PAGE_LIMIT, parseCursor } from "@/lib/database/keyset"
 import { NUMBER_INITIAL } from "@/lib/browse/titleKey"
 import { countNotes, getNotesByRowIds } from "@/lib/notes/queries"
 import type { Note, Page } from "@/lib/notes/types"
