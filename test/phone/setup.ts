@@ -13,6 +13,7 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default
 )
 jest.mock("expo-audio", () => require("./expoAudio"))
+jest.mock("expo-camera", () => require("./expoCamera"))
 jest.mock("expo-image-picker", () => require("./expoImagePicker"))
 jest.mock("expo-image-manipulator", () => require("./expoImageManipulator"))
 jest.mock("expo-font", () => ({

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { useAccountMutation } from "@/components/app/useAccountMutation"
+import { ClassificationCard } from "@/components/classification/ClassificationCard"
 import { EditorMedia } from "@/components/media/EditorMedia"
 import { MediaToolbarButtons } from "@/components/media/MediaToolbarButtons"
 import { useMediaEditor } from "@/components/media/useMediaEditor"
@@ -23,6 +24,9 @@ import { EditorToolbar } from "./EditorToolbar"
 import { TitleInput } from "./TitleInput"
 import { useLeaveGuard } from "./useLeaveGuard"
 import { useNoteForm } from "./useNoteForm"
+
+/** Leaves room for a row of suggestions and the toolbar below the focused field. */
+const KEYBOARD_OFFSET = 136
 
 interface NoteEditorProps {
   draft: Draft
@@ -63,7 +67,10 @@ export function NoteEditor({ draft, capture }: NoteEditorProps): ReactNode {
           onPress={saveNote}
         />
       </StackHeader>
-      <ScrollContent className={isWide ? "max-w-300 flex-row gap-6 pb-20" : "pb-20"}>
+      <ScrollContent
+        keyboardOffset={KEYBOARD_OFFSET}
+        className={isWide ? "max-w-300 flex-row gap-6 pb-20" : "pb-20"}
+      >
         <View className={isWide ? "flex-1 gap-1" : "grow gap-1"}>
           {draftError !== null && (
             <Banner icon="circle-alert" hue="red" message={getErrorMessage(draftError)} />
@@ -72,6 +79,7 @@ export function NoteEditor({ draft, capture }: NoteEditorProps): ReactNode {
           <EditorMedia editor={mediaEditor} />
           <BodyInput form={form} autoFocus={draft.isNew && !capture && !draft.content.mediaId} />
         </View>
+        <ClassificationCard form={form} isNewNote={draft.isNew} />
       </ScrollContent>
       <EditorToolbar form={form}>
         <MediaToolbarButtons editor={mediaEditor} />

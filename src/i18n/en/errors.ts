@@ -17,6 +17,10 @@ export const errors = {
   unsupported_media_type: "This kind of file cannot be uploaded.",
   media_missing:
     "Its photo or recording is no longer available. The text is kept: edit the note to replace or remove the file.",
+  invalid_isbn: "That is not an ISBN. It has 10 digits, or 13 that start with 978 or 979.",
+  invalid_isbn_check_digit: "The last digit does not match the rest. Check the number for a typo.",
+  ocr_busy: "The server is busy reading other photos. Try again in a moment.",
+  ocr_timeout: "Reading took too long. Try again, or crop the photo to the text you need.",
   disk_full: "This device is out of space. Free some up and try again.",
   unknown: "That did not work. Try again.",
 }

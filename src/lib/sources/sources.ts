@@ -12,7 +12,9 @@ export interface SourceWithCount extends Source {
   noteCount: number
 }
 
-const MAX_ISBN_LENGTH = 32
+export const MAX_ISBN_LENGTH = 32
+export const EMPTY_SOURCE: SourceContent = { name: "", kind: null, author: null, isbn: null }
+
 const REASSIGNMENT_BATCH_SIZE = 500
 const SOURCE_COLUMNS = "id, name, kind, author, isbn, created_at AS createdAt"
 
@@ -24,11 +26,16 @@ export const sourceSchema = z.object({
   isbn: createOptionalTextSchema(MAX_ISBN_LENGTH),
 }) satisfies z.ZodType<SourceContent, SourceContent>
 
+/** An empty text field equals `null`. */
+export function isSameSource(first: SourceContent, second: SourceContent): boolean {
+  return sourceSchema.keyof().options.every(field => (first[field] ?? "") === (second[field] ?? ""))
+}
+
 /** Ordered by name. */
 export function listSources(account: Account): Promise<SourceWithCount[]> {
   return account.database.query(
     `SELECT ${SOURCE_COLUMNS}, (SELECT count(*) FROM notes WHERE source_id = sources.id) AS noteCount
-     FROM sources ORDER BY name COLLATE NOCASE, id`
+     FROM sources ORDER BY name_key, id`
   )
 }
 
@@ -50,9 +57,7 @@ export async function saveSource(
   const sourceId = id ?? account.services.createId()
   await account.commit(async transaction => {
     const source = await querySource(transaction, sourceId)
-    const isUnchanged =
-      source && sourceSchema.keyof().options.every(field => source[field] === validContent[field])
-    if (isUnchanged) return
+    if (source && isSameSource(source, validContent)) return
     const updatedAt = account.getTimestamp()
     const fields = { ...validContent, createdAt: source?.createdAt ?? updatedAt, updatedAt }
     await queueChanges(account, transaction, "source", [{ id: sourceId, fields }])

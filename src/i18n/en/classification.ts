@@ -1,0 +1,20 @@
+export const classification = {
+  sciences: "Sciences",
+  source: "Source",
+  speaker: "Speaker",
+  chapter: "Chapter",
+  pageReference: "Page",
+  placeholders: {
+    sciences: "Choose sciences",
+    source: "Choose or add",
+    speaker: "Who said it",
+    chapter: "Chapter or section",
+    pageReference: "Volume / page",
+  },
+  suggestion: "Suggestion: {{text}}",
+  suggestionCount_one: "{{count, number}} suggestion",
+  suggestionCount_other: "{{count, number}} suggestions",
+  reuse: "Same as the previous note",
+  reused: "Classified like the previous note",
+  recent: "Recently used",
+}
