@@ -5,6 +5,8 @@ import { AboutScreen } from "@/screens/AboutScreen"
 import { ConflictScreen } from "@/screens/ConflictScreen"
 import { DesignScreen } from "@/screens/DesignScreen"
 import { ExtractTextScreen } from "@/screens/ExtractTextScreen"
+import { ExportScreen } from "@/screens/ExportScreen"
+import { ImportScreen } from "@/screens/ImportScreen"
 import { NoteEditorScreen } from "@/screens/NoteEditorScreen"
 import { NoteGroupScreen } from "@/screens/NoteGroupScreen"
 import { NoteScreen } from "@/screens/NoteScreen"
@@ -42,6 +44,8 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="Conflict" component={ConflictScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Design" component={DesignScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
     </Stack.Navigator>
   )
 }

@@ -22,7 +22,8 @@ export const DEFAULT_POOL_OPTIONS: PoolOptions = {
   // A worker keeps two cores busy, and half of the cores stay free for sync.
   workerCount: Math.max(1, Math.floor(availableParallelism() / 4)),
   queueLength: 4,
-  timeoutMs: 90_000,
+  // The phones' HTTP clients give up after 60 s without a byte.
+  timeoutMs: 55_000,
 }
 
 /** An unused worker ends after this time, which releases the memory of its models. */

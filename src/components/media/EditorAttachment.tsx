@@ -2,6 +2,7 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { ExtractTextButton } from "@/components/ocr/ExtractTextButton"
 import { Button } from "@/components/ui/Button"
 import { IconButton } from "@/components/ui/IconButton"
 import type { MediaKind } from "@/lib/media/types"
@@ -62,6 +63,7 @@ export function EditorAttachment({ editor, kind, mediaId }: EditorAttachmentProp
           onPress={editor.removeMedia}
         />
       </View>
+      {isPhoto && <ExtractTextButton editor={editor} mediaId={mediaId} />}
       {editor.sheet === "crop" && file.state === "ready" && (
         <CropSheet
           uri={file.uri}

@@ -9,6 +9,8 @@ export interface TransferOptions {
   /** Relative to the document directory. */
   path: string
   signal?: AbortSignal
+  /** Replaces the 15 s that may pass without progress, for an endpoint that answers slowly. */
+  timeoutMs?: number
   onProgress?: TransferRequest["onProgress"]
 }
 
@@ -31,22 +33,29 @@ const DOWNLOAD_ERROR_CODES: Record<number, ApiErrorCode> = {
 export function createTransferClient(apiOptions: ApiOptions): TransferClient {
   const { apiUrl, transfer } = apiOptions.services
 
-  function runTransfer<Result>(
-    { endpoint, path, signal, onProgress }: TransferOptions,
+  async function runTransfer<Result>(
+    { endpoint, path, signal, timeoutMs, onProgress }: TransferOptions,
     start: (request: TransferRequest) => Promise<Result>
   ): Promise<Result> {
-    return runWithTimeout([signal, apiOptions.signal], (transferSignal, restartTimeout) =>
-      start({
-        url: apiUrl.replace(/\/$/, "") + endpoint,
-        path,
-        headers: getHeaders(apiOptions),
-        signal: transferSignal,
-        onProgress(transferredBytes, totalBytes) {
-          restartTimeout()
-          onProgress?.(transferredBytes, totalBytes)
-        },
-      })
-    )
+    // A native progress event can arrive after the transfer has ended.
+    let hasEnded = false
+    try {
+      return await runWithTimeout([signal, apiOptions.signal], (transferSignal, restartTimeout) =>
+        start({
+          url: apiUrl.replace(/\/$/, "") + endpoint,
+          path,
+          headers: getHeaders(apiOptions),
+          signal: transferSignal,
+          onProgress(transferredBytes, totalBytes) {
+            if (hasEnded) return
+            restartTimeout(timeoutMs)
+            onProgress?.(transferredBytes, totalBytes)
+          },
+        })
+      )
+    } finally {
+      hasEnded = true
+    }
   }
 
   return {
