@@ -8,7 +8,7 @@ import { AccountModule } from "./account/account.module.js"
 import { AuthGuard } from "./auth/auth.guard.js"
 import { AuthModule } from "./auth/auth.module.js"
 import { CatalogueModule } from "./catalogue/catalogue.module.js"
-import { serverConfig, type ServerConfig } from "./config/server-config.js"
+import { serverConfig } from "./config/server-config.js"
 import { DatabaseModule } from "./database/database.module.js"
 import { HealthController } from "./health/health.controller.js"
 import { ConnectionDrainer } from "./http/connection-drainer.js"
@@ -27,10 +27,7 @@ import { SyncModule } from "./sync/sync.module.js"
 @Module({
   imports: [
     ConfigModule.forRoot({ isGlobal: true, load: [serverConfig] }),
-    LoggerModule.forRootAsync({
-      inject: [serverConfig.KEY],
-      useFactory: (config: ServerConfig) => ({ pinoHttp: createLoggerOptions(config) }),
-    }),
+    LoggerModule.forRootAsync({ inject: [serverConfig.KEY], useFactory: createLoggerOptions }),
     ThrottlerModule.forRootAsync({ inject: [serverConfig.KEY], useFactory: createRateLimits }),
     ScheduleModule.forRoot(),
     DatabaseModule,

@@ -95,7 +95,9 @@ describe("upload", () => {
 
   test("a note is saved while storage is still writing the account's upload", async () => {
     const saveFile = vi.spyOn(app.storage, "saveFile")
-    saveFile.mockImplementationOnce(async () => void (await device.putNote(randomUUID())))
+    saveFile.mockImplementationOnce(async () => {
+      await device.putNote(randomUUID())
+    })
 
     await device.postMedia({ id }, createRecording()).expect(200)
 

@@ -62,7 +62,7 @@ describe("the production process", () => {
   const app = setUpTestApp()
 
   test("logs requests and failures without a token, code, address or note text", async () => {
-    const server = await startServerProcess({ ...app.environment.variables, LOG_LEVEL: "debug" })
+    const server = await startServerProcess({ ...app.environment.variables, LOG_LEVEL: "info" })
     const device = (await app.signIn()).connectTo(server.url)
     const { email } = device.user
     const code = await app.requestCode(email)

@@ -4,7 +4,7 @@ import { ApiError } from "../common/api-error.js"
 import { Database } from "../database/database.js"
 import { hashSecret } from "./secrets.js"
 import { Public, type SessionRequest } from "./session.js"
-import { getSessionAccount } from "./sessions.repository.js"
+import { readSession } from "./sessions.repository.js"
 
 @Injectable()
 export class AuthGuard implements CanActivate {
@@ -20,9 +20,7 @@ export class AuthGuard implements CanActivate {
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1]
     if (!token) throw new ApiError("unauthorized", "Authorization: a bearer token is required")
 
-    const tokenHash = hashSecret(token)
-    const { user } = await getSessionAccount(this.database.orm, tokenHash)
-    request.session = { ownerId: user.id, tokenHash }
+    request.session = await readSession(this.database.orm, hashSecret(token))
     return true
   }
 }

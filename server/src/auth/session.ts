@@ -1,10 +1,16 @@
 import { createParamDecorator } from "@nestjs/common"
 import { Reflector } from "@nestjs/core"
 import type { Request } from "express"
+import type { User } from "../account/account.schemas.js"
 
+/** A token's account, as it was when the session was read. */
 export interface Session {
   ownerId: string
   tokenHash: string
+  user: User
+  lastChangeTimestamp: number
+  /** `performance.now()` just before the read. */
+  readTime: number
 }
 
 /** `AuthGuard` sets `session` on every request to a route that is not `@Public()`. */

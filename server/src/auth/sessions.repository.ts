@@ -1,16 +1,10 @@
 import { eq, sql } from "drizzle-orm"
 import { userColumns } from "../account/account.repository.js"
-import type { User } from "../account/account.schemas.js"
 import { ApiError } from "../common/api-error.js"
 import type { Connection } from "../database/database.js"
 import { prepareQuery } from "../database/prepare-query.js"
 import { sessions, users } from "../database/schema.js"
 import type { Session } from "./session.js"
-
-export interface Account {
-  user: User
-  lastChangeTimestamp: number
-}
 
 const selectAccount = prepareQuery(connection =>
   connection
@@ -21,16 +15,18 @@ const selectAccount = prepareQuery(connection =>
 )
 
 /** Throws `unauthorized` when no session has `tokenHash`. */
-export async function getSessionAccount(
-  connection: Connection,
-  tokenHash: string
-): Promise<Account> {
+export async function readSession(connection: Connection, tokenHash: string): Promise<Session> {
+  const readTime = performance.now()
   const [account] = await selectAccount(connection).execute({ tokenHash })
   if (!account) throw new ApiError("unauthorized", "The bearer token is unknown or revoked")
-  return account
+  const { user, lastChangeTimestamp } = account
+  return { ownerId: user.id, tokenHash, user, lastChangeTimestamp, readTime }
 }
 
-export async function insertSession(connection: Connection, session: Session): Promise<void> {
+export async function insertSession(
+  connection: Connection,
+  session: Pick<Session, "ownerId" | "tokenHash">
+): Promise<void> {
   await connection.insert(sessions).values(session)
 }
 

@@ -4,37 +4,23 @@ import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from "@ne
 import pg from "pg"
 import { InjectConfig, type ServerConfig } from "../config/server-config.js"
 import { CHANGE_CHANNEL } from "./change-channel.js"
+import { ChangeWaiters } from "./change-waiters.js"
 
 const RECONNECT_DELAY_MS = 500
 const HEARTBEAT_INTERVAL_MS = 10_000
 const CONNECTION_TIMEOUT_MS = 5000
 
-/** Delivers the change notifications of all processes, over one connection outside the pool. */
+/** Passes every process's notifications to `ChangeWaiters`, from a connection outside the pool. */
 @Injectable()
 export class ChangeListener implements OnModuleInit, OnModuleDestroy {
   private readonly logger = new Logger(ChangeListener.name)
-  private readonly callbacksByOwnerId = new Map<string, Set<() => void>>()
   private readonly shutdown = new AbortController()
   private listening?: Promise<void>
 
-  constructor(@InjectConfig() private readonly config: ServerConfig) {}
-
-  get isStopped(): boolean {
-    return this.shutdown.signal.aborted
-  }
-
-  /**
-   * Calls `callback` when the account may have changed, and when the server stops. Returns the
-   * function that unsubscribes it.
-   */
-  subscribe(ownerId: string, callback: () => void): () => void {
-    const callbacks = this.callbacksByOwnerId.get(ownerId) ?? new Set()
-    this.callbacksByOwnerId.set(ownerId, callbacks.add(callback))
-    return () => {
-      callbacks.delete(callback)
-      if (callbacks.size === 0) this.callbacksByOwnerId.delete(ownerId)
-    }
-  }
+  constructor(
+    @InjectConfig() private readonly config: ServerConfig,
+    private readonly waiters: ChangeWaiters
+  ) {}
 
   onModuleInit(): void {
     this.listening = this.listenUntilStopped()
@@ -42,16 +28,16 @@ export class ChangeListener implements OnModuleInit, OnModuleDestroy {
 
   async onModuleDestroy(): Promise<void> {
     this.shutdown.abort()
-    this.wakeAllAccounts()
+    this.waiters.close()
     await this.listening
   }
 
   private async listenUntilStopped(): Promise<void> {
-    while (!this.isStopped) {
+    while (!this.shutdown.signal.aborted) {
       try {
         await this.listenUntilDisconnected()
       } catch (error) {
-        if (this.isStopped) return
+        if (this.shutdown.signal.aborted) return
         this.logger.warn({ err: error }, "Change listener disconnected; reconnecting")
         await sleep(RECONNECT_DELAY_MS)
       }
@@ -67,9 +53,10 @@ export class ChangeListener implements OnModuleInit, OnModuleDestroy {
     })
     // A lost connection emits several errors. `once` below rejects with the first.
     client.on("error", () => {})
-    client.on("notification", ({ payload = "" }) => this.wakeAccount(payload))
-    // Detects a connection that was dropped without being closed.
+    client.on("notification", ({ payload = "" }) => this.waiters.notifyAccount(payload))
     const heartbeat = setInterval(() => {
+      this.waiters.clearHistory()
+      // Detects a connection that was dropped without being closed.
       client.query("select 1").catch(error => client.emit("error", error))
     }, HEARTBEAT_INTERVAL_MS)
 
@@ -77,19 +64,11 @@ export class ChangeListener implements OnModuleInit, OnModuleDestroy {
       await client.connect()
       await client.query(`listen ${CHANGE_CHANNEL}`)
       // Notifications that were sent while there was no connection are lost.
-      this.wakeAllAccounts()
+      this.waiters.notifyAllAccounts()
       await once(client, "end", { signal: this.shutdown.signal })
     } finally {
       clearInterval(heartbeat)
       await client.end()
     }
-  }
-
-  private wakeAccount(ownerId: string): void {
-    this.callbacksByOwnerId.get(ownerId)?.forEach(callback => callback())
-  }
-
-  private wakeAllAccounts(): void {
-    for (const ownerId of this.callbacksByOwnerId.keys()) this.wakeAccount(ownerId)
   }
 }

@@ -15,7 +15,7 @@ const environmentSchema = z.object({
     .transform(path => resolve(path)),
   HOST: z.string().min(1).default("127.0.0.1"),
   PORT: z.coerce.number().int().min(1).max(65_535).default(3000),
-  LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
+  LOG_LEVEL: z.enum(["silent", "error", "warn", "info"]).default("info"),
   DATABASE_POOL_SIZE: countSchema.default(10),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   ACCOUNT_REQUESTS_PER_10_SECONDS: countSchema.default(5000),

@@ -1,16 +1,8 @@
-import type { IncomingMessage, ServerResponse } from "node:http"
 import { DrizzleQueryError } from "drizzle-orm"
-import type { Level } from "pino"
-import type { Options } from "pino-http"
+import type { Response } from "express"
+import type { Params } from "nestjs-pino"
 import type { SessionRequest } from "../auth/session.js"
 import type { ServerConfig } from "../config/server-config.js"
-
-const POLLED_ROUTES = new Set(["/sync", "/health"])
-
-/** The route's pattern, such as `/notes/:id`. The URL itself is the caller's text. */
-function getRoute(request: IncomingMessage): string {
-  return (request as SessionRequest).route?.path ?? ""
-}
 
 /**
  * Keeps only what cannot hold a user's data. A failed query's message lists its parameters, and
@@ -22,37 +14,37 @@ function serializeError(error: unknown): object {
   return { type: cause.constructor.name, code: Reflect.get(cause, "code"), stack: cause.stack }
 }
 
-function getLogLevel(request: IncomingMessage, { statusCode }: ServerResponse): Level {
-  if (statusCode >= 500) return "error"
-  return statusCode === 200 && POLLED_ROUTES.has(getRoute(request)) ? "debug" : "info"
-}
-
-function describeRequest(request: IncomingMessage, response: ServerResponse): object {
+function describeRequest(
+  request: SessionRequest,
+  response: Response,
+  { responseTime }: { responseTime: number }
+): object {
   return {
     method: request.method,
-    route: getRoute(request),
+    // The route's pattern, such as `/notes/:id`. The URL itself is the caller's text.
+    route: request.route?.path,
     statusCode: response.statusCode,
-    accountId: (request as SessionRequest).session?.ownerId,
+    accountId: request.session?.ownerId,
+    responseTime,
   }
 }
 
 /** JSON lines without headers, URLs, bodies or addresses. */
-export function createLoggerOptions(config: ServerConfig): Options {
-  const createEntry = (
-    request: IncomingMessage,
-    response: ServerResponse,
-    { responseTime }: { responseTime: number }
-  ): object => ({ ...describeRequest(request, response), responseTime })
-
+export function createLoggerOptions(config: ServerConfig): Params<SessionRequest, Response> {
   return {
-    level: config.LOG_LEVEL,
-    quietReqLogger: true,
-    quietResLogger: true,
-    wrapSerializers: false,
-    // pino-http serialises the request even when it is not logged.
-    serializers: { err: serializeError, req: () => undefined },
-    customLogLevel: getLogLevel,
-    customSuccessObject: createEntry,
-    customErrorObject: (request, response, _error, entry) => createEntry(request, response, entry),
+    // Polls are most of the traffic. `ErrorFilter` logs their failures.
+    exclude: ["/sync", "/health"],
+    pinoHttp: {
+      level: config.LOG_LEVEL,
+      quietReqLogger: true,
+      quietResLogger: true,
+      wrapSerializers: false,
+      // pino-http serialises the request even when it is not logged.
+      serializers: { err: serializeError, req: () => undefined },
+      customLogLevel: (_request, { statusCode }) => (statusCode >= 500 ? "error" : "info"),
+      customSuccessObject: describeRequest,
+      customErrorObject: (request, response, _error, entry) =>
+        describeRequest(request, response, entry),
+    },
   }
 }

@@ -56,7 +56,7 @@ export function renderSignInMail(
 <body class="canvas" style="margin:0;background:#f2f2f5">
 <table role="presentation" dir="${direction}" width="100%" cellpadding="0" cellspacing="0" style="max-width:472px;margin:0 auto;padding:32px 16px;font-family:${FONT_FAMILY};line-height:1.7;text-align:center">
 <tr><td class="brand" style="padding-bottom:20px;font-size:28px;font-weight:700;color:#0d7c82">${appName}</td></tr>
-<tr><td class="card" style="padding:28px 24px;border-top:4px solid #0d7c82;border-radius:18px;background:#ffffff;color:#16161b">
+<tr><td class="card" style="padding:28px 24px;border-radius:18px;background:#ffffff;color:#16161b">
 <h1 style="margin:0 0 4px;font-size:22px">${heading}</h1>
 <p style="margin:0 0 20px;font-size:17px">${instruction}</p>
 <p class="code" dir="ltr" style="margin:0 0 20px;padding:12px 0 12px 8px;border-radius:14px;background:#dbf0f0;color:#0a5d62;font-size:36px;font-weight:700;letter-spacing:8px">${code}</p>

@@ -66,21 +66,19 @@ const selectKeys = prepareQuery(connection =>
 )
 
 /** Each query selects exactly the fields that the API's schema gives the collection's records. */
-const selectRecords = new Map(
-  COLLECTIONS.map(collection => {
-    const table: SyncedTable = tables[collection]
-    const { shape }: ZodObject = syncPageSchema.shape[collection].element
-    const columns = Object.entries(getTableColumns(table)).filter(([field]) => field in shape)
-    const query = prepareQuery(connection =>
-      connection
-        .select(Object.fromEntries(columns))
-        .from(table)
-        .where(and(matchChangesSince(table), lte(table.changeTimestamp, sql.placeholder("until"))))
-        .orderBy(table.changeTimestamp)
-    )
-    return [collection, query]
-  })
-)
+const recordQueries = COLLECTIONS.map(collection => {
+  const table: SyncedTable = tables[collection]
+  const { shape }: ZodObject = syncPageSchema.shape[collection].element
+  const columns = Object.entries(getTableColumns(table)).filter(([field]) => field in shape)
+  const query = prepareQuery(connection =>
+    connection
+      .select(Object.fromEntries(columns))
+      .from(table)
+      .where(and(matchChangesSince(table), lte(table.changeTimestamp, sql.placeholder("until"))))
+      .orderBy(table.changeTimestamp)
+  )
+  return { collection, query }
+})
 
 const selectNoteCount = prepareQuery(connection =>
   connection.select({ count: count() }).from(tables.notes).where(matchChangesSince(tables.notes))
@@ -109,11 +107,13 @@ export async function readChanges(
 ): Promise<Changes> {
   const until = keys.at(-1)?.changeTimestamp
   const changes: Record<Collection, unknown[]> = createEmptyChanges()
-  for (const [collection, query] of selectRecords) {
-    if (keys.some(key => key.collection === collection)) {
-      changes[collection] = await query(connection).execute({ ownerId, since, until })
-    }
-  }
+  await Promise.all(
+    recordQueries
+      .filter(({ collection }) => keys.some(key => key.collection === collection))
+      .map(async ({ collection, query }) => {
+        changes[collection] = await query(connection).execute({ ownerId, since, until })
+      })
+  )
   return changes as Changes
 }
 

@@ -1,7 +1,7 @@
 import { Injectable } from "@nestjs/common"
 import type { Session } from "../auth/session.js"
-import { getSessionAccount, type Account } from "../auth/sessions.repository.js"
-import { ChangeListener } from "../changes/change-listener.js"
+import { readSession } from "../auth/sessions.repository.js"
+import { ChangeWaiters } from "../changes/change-waiters.js"
 import { Database, type Connection } from "../database/database.js"
 import {
   countChangedNotes,
@@ -22,54 +22,43 @@ type Page = Omit<SyncPage, "serverTime">
 export class SyncService {
   constructor(
     private readonly database: Database,
-    private readonly listener: ChangeListener
+    private readonly waiters: ChangeWaiters
   ) {}
 
   async pullChanges(session: Session, { since, timeoutSeconds }: SyncQuery): Promise<SyncPage> {
-    const account = await this.waitForChange(session, since, timeoutSeconds * 1000)
+    const latest = await this.waitForChange(session, since, timeoutSeconds * 1000)
     const page =
-      account.lastChangeTimestamp > since
+      latest.lastChangeTimestamp > since
         ? await this.database.runTransaction(connection => readPage(connection, session, since), {
             isolationLevel: "repeatable read",
             accessMode: "read only",
           })
-        : createEmptyPage(account)
+        : createEmptyPage(latest)
     return { ...page, serverTime: new Date().toISOString() }
   }
 
   /**
-   * Returns the account once it has a change after `since`, or when `timeoutMs` has passed or the
-   * server stops. Throws if the session ends meanwhile. Holds no connection while it waits.
+   * Returns the session once its account has a change after `since`, or when `timeoutMs` has passed
+   * or the server stops. Throws if the session ends meanwhile. Holds no connection while it waits.
    */
   private async waitForChange(
     session: Session,
     since: number,
     timeoutMs: number
-  ): Promise<Account> {
-    let wake = (_isTimeout: boolean): void => {}
-    let hasTimedOut = timeoutMs === 0
-    const unsubscribe = this.listener.subscribe(session.ownerId, () => wake(false))
-    const timer = setTimeout(() => {
-      hasTimedOut = true
-      wake(true)
-    }, timeoutMs)
-
-    try {
-      while (true) {
-        // Created before the read, so that a notification during the read is not missed.
-        const woken = new Promise<boolean>(resolve => (wake = resolve))
-        const account = await getSessionAccount(this.database.orm, session.tokenHash)
-        const isDue = account.lastChangeTimestamp > since || hasTimedOut || this.listener.isStopped
-        if (isDue || (await woken)) return account
-      }
-    } finally {
-      clearTimeout(timer)
-      unsubscribe()
+  ): Promise<Session> {
+    const deadline = performance.now() + timeoutMs
+    let latest = session
+    while (
+      latest.lastChangeTimestamp <= since &&
+      (await this.waiters.waitForNotification(latest.ownerId, latest.readTime, deadline))
+    ) {
+      latest = await readSession(this.database.orm, session.tokenHash)
     }
+    return latest
   }
 }
 
-function createEmptyPage({ user, lastChangeTimestamp }: Account): Page {
+function createEmptyPage({ user, lastChangeTimestamp }: Session): Page {
   const position = { cursor: lastChangeTimestamp, hasMore: false, remainingNoteCount: 0 }
   return { ...createEmptyChanges(), ...position, user }
 }
@@ -77,11 +66,13 @@ function createEmptyPage({ user, lastChangeTimestamp }: Account): Page {
 /** `connection` must read one snapshot, or a change between two reads could be skipped. */
 async function readPage(connection: Connection, session: Session, since: number): Promise<Page> {
   const { ownerId, tokenHash } = session
-  const account = await getSessionAccount(connection, tokenHash)
-  const keys = await listChangeKeys(connection, ownerId, since, MAX_PAGE_RECORD_COUNT + 1)
+  const [latest, keys] = await Promise.all([
+    readSession(connection, tokenHash),
+    listChangeKeys(connection, ownerId, since, MAX_PAGE_RECORD_COUNT + 1),
+  ])
   const pageKeys = limitPageSize(keys.slice(0, MAX_PAGE_RECORD_COUNT))
   const changes = await readChanges(connection, ownerId, since, pageKeys)
-  const page = { ...createEmptyPage(account), ...changes }
+  const page = { ...createEmptyPage(latest), ...changes }
   if (pageKeys.length === keys.length) return page
 
   const cursor = pageKeys[pageKeys.length - 1].changeTimestamp
