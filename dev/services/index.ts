@@ -30,7 +30,7 @@ export function createPreviewServices(options: Pick<Services, "apiUrl" | "fontSc
     openSettings: async () => alert("A phone opens the app's system settings here."),
     pickFile,
     shareFile,
-    reportError: console.error,
+    reportError: error => globalThis.reportError(error),
     createId: () => crypto.randomUUID(),
     now: Date.now,
   }
