@@ -38,12 +38,15 @@ test("adding and deleting a science", async ({ openDevice, capture }) => {
   await phone.openNewNote()
   await phone.press(t("classification.sciences"))
   await search.fill("الفقه")
+  await expect(phone.getControl(t("sciences.addTyped", { name: "الفقه" }))).toBeVisible()
   await capture(phone, "sciences-search")
   await search.fill(name)
+  await expect(phone.getText(t("sciences.noMatchTitle"))).toBeVisible()
   await capture(phone, "sciences-no-match")
 
   await phone.press(t("sciences.addTyped", { name }))
   await phone.press(t("sciences.confirmAdd"))
+  await expect(phone.getText(t("sciences.specialtyRequired"))).toBeVisible()
   await capture(phone, "science-add")
   await phone.press(t("sciences.chooseSpecialty"))
   await capture(phone, "science-specialty")
@@ -66,6 +69,7 @@ test("adding and deleting a science", async ({ openDevice, capture }) => {
   await phone.press(t("sciences.delete"))
   await phone.press(t("common.done"))
   await phone.press(t("classification.source"))
+  await expect(phone.getText(t("sources.picker.hint"))).toBeVisible()
   await capture(phone, "source-picker-empty")
 })
 

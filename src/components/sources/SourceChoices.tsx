@@ -91,6 +91,8 @@ export function SourceChoices({
       <FieldError message={isTooLong ? t("common.tooLong", { limit: MAX_NAME_LENGTH }) : null} />
       <View className="-mx-4 flex-1">
         <CardList
+          // Typing returns to the top, where the text can be added.
+          key={String(name === "")}
           columnCount={1}
           header={header}
           items={orderRecentFirst(filterSources(sources, name), recentIds)}

@@ -41,7 +41,7 @@ export const sources: ArabicCatalogue<typeof english> = {
     found: "في الفهرس: {{book}}",
     replace: "استخدم بياناته",
     scanHint: "وجّه الكاميرا إلى الباركود على ظهر الكتاب.",
-    notIsbn: "هذا الباركود ليس ردمك. ابحث عن الذي يبدأ بـ 978 أو 979.",
+    notIsbn: "هذا الباركود ليس ردمك. ابحث عن الذي يبدأ بـ ٩٧٨ أو ٩٧٩.",
     cameraFailed: "تعذّر تشغيل الكاميرا. اكتب الرقم بنفسك.",
   },
   deletion: {
