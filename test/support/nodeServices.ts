@@ -29,7 +29,7 @@ export function createMemorySecureStore(): SecureStore {
 
 function createFetch(network: TestNetwork): typeof fetch {
   return async (input, init) => {
-    const request = new Request(input, init)
+    const request = input instanceof Request ? input : new Request(input, init)
     const signal = init?.signal ?? request.signal
     const { status, body } = await network.exchange(
       request.method,

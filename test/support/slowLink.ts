@@ -14,11 +14,13 @@ export interface LinkOptions {
 export async function startSlowLink(serverUrl: string, options: LinkOptions) {
   const sockets = new Set<Socket>()
   let { cutAfterBytes = Infinity } = options
+  let totalByteCount = 0
 
   async function* forwardChunks(source: Socket, bytesPerSecond = Infinity) {
     let byteCount = 0
     for await (const chunk of source as AsyncIterable<Buffer>) {
       byteCount += chunk.length
+      totalByteCount += chunk.length
       if (byteCount >= cutAfterBytes) {
         cutAfterBytes = Infinity
         throw new Error(`The link was cut after ${byteCount} bytes`)
@@ -40,6 +42,8 @@ export async function startSlowLink(serverUrl: string, options: LinkOptions) {
 
   return {
     url: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`,
+    /** The bytes carried so far, in both directions. */
+    getByteCount: () => totalByteCount,
     async stop() {
       sockets.forEach(socket => socket.destroy())
       await once(proxy.close(), "close")

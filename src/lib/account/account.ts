@@ -81,7 +81,9 @@ export async function openAccount(
       setForeground: isForeground => engine.setForeground(isForeground),
     },
     directory: getDirectory(user),
-    getTimestamp: () => new Date(services.now() + engine.getClockOffset()).toISOString(),
+    // A clock that was reset to 1970 must not give an earlier date, which the server refuses.
+    getTimestamp: () =>
+      new Date(Math.max(0, services.now() + engine.getClockOffset())).toISOString(),
     async commit(operation) {
       const { result, counts } = await database.transaction(async transaction => ({
         result: await operation(transaction),

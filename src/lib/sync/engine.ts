@@ -29,13 +29,20 @@ export function startSyncEngine(
   const pusher = createPusher(account, {
     isConnected: () => isConnected,
     onChange: changeFeed.schedule,
+    onReachability: setReachable,
   })
   const puller = createPuller(account, {
     initialState,
     shouldPoll: () => isConnected && isForeground && !isStopped,
     onChange: changeFeed.schedule,
+    onReachability: setReachable,
     onRecovery: pusher.retryAll,
   })
+
+  function setReachable(isReachable: boolean): void {
+    const isOnline = isReachable && isConnected
+    if (isOnline !== status.getState().isOnline) status.setState({ isOnline })
+  }
 
   function setConnected(value: boolean): void {
     if (isStopped) return

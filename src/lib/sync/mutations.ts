@@ -4,7 +4,7 @@ import { JSON_LIST } from "@/lib/database/rows"
 import { dropUnusedUploads, queueUploads } from "@/lib/sync/queue"
 import type { RecordKind } from "@/lib/sync/records"
 import {
-  displayDeferredRecord,
+  displayDeferredRecords,
   storeServerRecords,
   type ServerRecord,
 } from "@/lib/sync/serverRecords"
@@ -30,13 +30,22 @@ export interface MutationResult {
   conflictCopy?: ServerRecord<"note"> | null
 }
 
+export interface Completion extends MutationResult {
+  mutation: Mutation
+}
+
+export interface Rejection {
+  mutation: Mutation
+  errorCode: ApiErrorCode
+}
+
 /** Uploads run apart from the other mutations, so that long ones never delay those. */
-export type Lane = "uploads" | "records"
+export type LaneName = "uploads" | "records"
 
 /** Marks the next `limit` mutations of `lane` that wait for nothing as sent, and returns them. */
 export async function claimMutations(
   transaction: SqlExecutor,
-  lane: Lane,
+  lane: LaneName,
   limit: number,
   excludedSequences: number[]
 ): Promise<Mutation[]> {
@@ -61,40 +70,59 @@ export async function claimMutations(
   return mutations.sort((first, second) => first.sequence - second.sequence)
 }
 
+/** The tables of edits that have a base version, with the kind and the id of the edited record. */
+const EDIT_TABLES = [
+  { table: "mutations", kind: "kind", recordId: "record_id" },
+  { table: "undo_records", kind: "kind", recordId: "record_id" },
+  { table: "drafts", kind: "'note'", recordId: "note_id" },
+]
+
 /**
- * Moves every edit that was made on top of `mutation` to the version that it produced.
+ * Moves every edit that was made on top of a completed mutation to the version that it produced.
  * An edit with another base has not seen that content, and keeps its base.
  */
-async function rebaseEdits(
-  transaction: SqlExecutor,
-  { kind, recordId, baseVersion }: Mutation,
-  appliedVersion: number
-): Promise<void> {
-  const parameters = [appliedVersion, baseVersion, recordId]
-  for (const table of ["mutations", "undo_records"]) {
+async function rebaseEdits(transaction: SqlExecutor, completions: Completion[]): Promise<void> {
+  const rebases = completions
+    .filter(({ appliedVersion }) => appliedVersion !== null)
+    .map(({ mutation: { kind, recordId, baseVersion }, appliedVersion }) => ({
+      kind,
+      recordId,
+      baseVersion,
+      appliedVersion,
+    }))
+  if (rebases.length === 0) return
+  for (const { table, kind, recordId } of EDIT_TABLES) {
     await transaction.query(
-      `UPDATE ${table} SET base_version = ? WHERE base_version = ? AND record_id = ? AND kind = ?`,
-      [...parameters, kind]
+      `UPDATE ${table} SET base_version = value ->> 'appliedVersion' FROM json_each(?)
+       WHERE ${recordId} = value ->> 'recordId' AND ${kind} = value ->> 'kind'
+         AND base_version = value ->> 'baseVersion'`,
+      [JSON.stringify(rebases)]
     )
   }
-  if (kind !== "note") return
-  await transaction.query(
-    "UPDATE drafts SET base_version = ? WHERE base_version = ? AND note_id = ?",
-    parameters
-  )
 }
 
-/** Removes a mutation that the server has processed, and stores the response. */
-export async function completeMutation(
+/** Removes the mutations that the server has processed, and stores the responses. */
+export async function completeMutations(
   transaction: SqlExecutor,
-  mutation: Mutation,
-  { record, appliedVersion, conflictCopy }: MutationResult
+  completions: Completion[]
 ): Promise<void> {
-  if (record) await storeServerRecords(transaction, mutation.kind, [record])
-  if (conflictCopy) await storeServerRecords(transaction, "note", [conflictCopy])
-  await transaction.query("DELETE FROM mutations WHERE sequence = ?", [mutation.sequence])
-  if (appliedVersion !== null) await rebaseEdits(transaction, mutation, appliedVersion)
-  await displayDeferredRecord(transaction, mutation.kind, mutation.recordId)
+  for (const kind of new Set(completions.map(({ mutation }) => mutation.kind))) {
+    const group = completions.filter(({ mutation }) => mutation.kind === kind)
+    const mutations = group.map(({ mutation }) => mutation)
+    const records = group.flatMap(({ record }) => record ?? [])
+    const conflictCopies = group.flatMap(({ conflictCopy }) => conflictCopy ?? [])
+    await storeServerRecords(transaction, kind, records)
+    await storeServerRecords(transaction, "note", conflictCopies)
+    await transaction.query(`DELETE FROM mutations WHERE sequence IN ${JSON_LIST}`, [
+      JSON.stringify(mutations.map(mutation => mutation.sequence)),
+    ])
+    await displayDeferredRecords(
+      transaction,
+      kind,
+      mutations.map(mutation => mutation.recordId)
+    )
+  }
+  await rebaseEdits(transaction, completions)
 }
 
 /** Queues the file of `mediaId` again. Returns false when the device does not have it either. */
@@ -110,8 +138,7 @@ async function repeatUpload(transaction: SqlExecutor, mediaId: string): Promise<
 /** Handles a mutation that the server refused without applying it. Returns whether it is retried. */
 export async function rejectMutation(
   transaction: SqlExecutor,
-  { sequence, kind, recordId, mediaId }: Mutation,
-  errorCode: ApiErrorCode
+  { mutation: { sequence, kind, recordId, mediaId }, errorCode }: Rejection
 ): Promise<boolean> {
   const supersededRow = await transaction.queryOne(
     `DELETE FROM mutations WHERE sequence = ?1

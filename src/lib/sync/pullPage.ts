@@ -7,7 +7,12 @@ import { upsertChapterSuggestions } from "@/lib/notes/chapterSuggestions"
 import { storeServerRecords } from "@/lib/sync/serverRecords"
 import type { SyncState } from "@/lib/sync/syncState"
 
-export type SyncPage = components["schemas"]["SyncPage"]
+type SyncPage = components["schemas"]["SyncPage"]
+
+export interface ReceivedPage extends SyncPage {
+  /** By the device's uncorrected clock. */
+  receivedAt: number
+}
 
 /** A smaller difference is network latency, and following it would reorder new notes. */
 const CLOCK_TOLERANCE_MS = 2_000
@@ -18,10 +23,10 @@ export async function fetchPage(
   account: Account,
   query: { since: number; timeoutSeconds: number },
   signal?: AbortSignal
-): Promise<SyncPage> {
+): Promise<ReceivedPage> {
   const page = await getData(account.api.GET("/sync", { params: { query }, signal }))
   if (page.user?.id !== account.user.id) throw new ApiError("unexpected_response", 200)
-  return page
+  return { ...page, receivedAt: account.services.now() }
 }
 
 /** Returns whether a displayed record changed. */
@@ -38,13 +43,10 @@ export async function storePage(transaction: SqlExecutor, page: SyncPage): Promi
   return changes.includes(true)
 }
 
-/**
- * The state after `page`, which arrived at the device time `receivedAt`.
- * It is `state` itself when nothing is worth storing.
- */
-export function getNextSyncState(state: SyncState, page: SyncPage, receivedAt: number): SyncState {
+/** The state after `page`. It is `state` itself when nothing is worth storing. */
+export function getNextSyncState(state: SyncState, page: ReceivedPage): SyncState {
   const serverTime = Date.parse(page.serverTime)
-  const clockOffsetMs = serverTime - receivedAt
+  const clockOffsetMs = serverTime - page.receivedAt
   const isClockChanged = Math.abs(clockOffsetMs - state.clockOffsetMs) > CLOCK_TOLERANCE_MS
   const isRecent =
     state.lastSyncedAt !== null &&

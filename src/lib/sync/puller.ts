@@ -2,7 +2,7 @@ import type { Account } from "@/lib/account/account"
 import { ApiError, isConnectionError } from "@/lib/api/errors"
 import { createSemaphore } from "@/lib/database/semaphore"
 import { getBackoffDelay } from "@/lib/sync/backoff"
-import { fetchPage, getNextSyncState, storePage, type SyncPage } from "@/lib/sync/pullPage"
+import { fetchPage, getNextSyncState, storePage, type ReceivedPage } from "@/lib/sync/pullPage"
 import { saveSyncState, type SyncState } from "@/lib/sync/syncState"
 
 export interface Puller {
@@ -19,6 +19,7 @@ export interface PullerOptions {
   initialState: SyncState
   shouldPoll(): boolean
   onChange(): void
+  onReachability(isReachable: boolean): void
   /** Called when a pull succeeds after one that failed. */
   onRecovery(): void
 }
@@ -47,23 +48,21 @@ export function createPuller(account: Account, options: PullerOptions): Puller {
   let pollController = new AbortController()
   let failureCount = 0
 
-  function reportPage(page: SyncPage): void {
+  function reportPage(page: ReceivedPage): void {
     const { status } = account.sync
     const { initialSync } = status.getState()
     if (!page.hasMore) {
-      status.setState({ isOnline: true, lastSyncedAt: page.serverTime, initialSync: null })
+      status.setState({ lastSyncedAt: page.serverTime, initialSync: null })
     } else if (initialSync) {
       const receivedCount =
         initialSync.receivedCount + page.notes.filter(note => !note.deletedAt).length
       const totalCount = receivedCount + page.remainingNoteCount
-      status.setState({ isOnline: true, initialSync: { receivedCount, totalCount } })
+      status.setState({ initialSync: { receivedCount, totalCount } })
     }
   }
 
-  /** Returns whether the server has more pages. */
-  async function pullPage(timeoutSeconds: number, signal?: AbortSignal): Promise<boolean> {
-    const page = await fetchPage(account, { since: state.cursor, timeoutSeconds }, signal)
-    const nextState = getNextSyncState(state, page, account.services.now())
+  async function applyPage(page: ReceivedPage): Promise<void> {
+    const nextState = getNextSyncState(state, page)
     if (nextState !== state) {
       const hasChanges = await account.database.transaction(async transaction => {
         await saveSyncState(transaction, nextState)
@@ -72,21 +71,28 @@ export function createPuller(account: Account, options: PullerOptions): Puller {
       state = nextState
       if (hasChanges) options.onChange()
     }
+    options.onReachability(true)
     reportPage(page)
-    return page.hasMore
+    if (failureCount > 0) options.onRecovery()
+    failureCount = 0
   }
 
   async function pullAllPages(timeoutSeconds: number, signal?: AbortSignal): Promise<void> {
     try {
-      let hasMore = await pullPage(timeoutSeconds, signal)
-      if (failureCount > 0) options.onRecovery()
-      failureCount = 0
-      while (hasMore) hasMore = await pullPage(0, signal)
+      let page = await fetchPage(account, { since: state.cursor, timeoutSeconds }, signal)
+      while (page.hasMore) {
+        // The next page downloads while this one is stored. It is awaited only if that succeeds.
+        const nextPage = fetchPage(account, { since: page.cursor, timeoutSeconds: 0 }, signal)
+        nextPage.catch(() => undefined)
+        await applyPage(page)
+        page = await nextPage
+      }
+      await applyPage(page)
     } catch (error) {
       if (signal?.aborted) return
       if (!(error instanceof ApiError)) console.error(error)
       failureCount++
-      account.sync.status.setState({ isOnline: !isConnectionError(error) })
+      options.onReachability(!isConnectionError(error))
     }
   }
 

@@ -1,5 +1,5 @@
 import type { SqlExecutor } from "@/lib/database/database"
-import { upsertRows } from "@/lib/database/rows"
+import { JSON_LIST, upsertRows } from "@/lib/database/rows"
 import {
   displayRecords,
   type RecordFields,
@@ -21,7 +21,7 @@ function toRecordState<Kind extends RecordKind>(record: ServerRecord<Kind>): Rec
 
 /**
  * Stores each of `records` unless a later state is known. A record with a queued mutation is not
- * displayed until `displayDeferredRecord`. Returns whether a displayed record changed.
+ * displayed until `displayDeferredRecords`. Returns whether a displayed record changed.
  */
 export async function storeServerRecords<Kind extends RecordKind>(
   transaction: SqlExecutor,
@@ -66,22 +66,27 @@ export async function storeServerRecords<Kind extends RecordKind>(
   return states.length > 0
 }
 
-/** Displays the server's state of a record once its last queued mutation is gone. */
-export async function displayDeferredRecord(
+/** Displays the server's state of those of `ids` whose last queued mutation is gone. */
+export async function displayDeferredRecords(
   transaction: SqlExecutor,
   kind: RecordKind,
-  id: string
+  ids: string[]
 ): Promise<void> {
-  const row = await transaction.queryOne<{ record: string }>(
-    `SELECT deferred_record AS record FROM server_records
-     WHERE kind = ?1 AND record_id = ?2 AND deferred_record IS NOT NULL
-       AND NOT EXISTS (SELECT 1 FROM mutations WHERE record_id = ?2 AND kind = ?1)`,
-    [kind, id]
+  const condition = `kind = ? AND record_id IN ${JSON_LIST} AND deferred_record IS NOT NULL
+    AND NOT EXISTS (
+      SELECT 1 FROM mutations WHERE record_id = server_records.record_id AND kind = server_records.kind)`
+  const parameters = [kind, JSON.stringify(ids)]
+  const rows = await transaction.query<{ record: string }>(
+    `SELECT deferred_record AS record FROM server_records WHERE ${condition}`,
+    parameters
   )
-  if (!row) return
   await transaction.query(
-    "UPDATE server_records SET deferred_record = NULL WHERE kind = ? AND record_id = ?",
-    [kind, id]
+    `UPDATE server_records SET deferred_record = NULL WHERE ${condition}`,
+    parameters
   )
-  await displayRecords(transaction, kind, [toRecordState(JSON.parse(row.record))])
+  await displayRecords(
+    transaction,
+    kind,
+    rows.map(row => toRecordState(JSON.parse(row.record)))
+  )
 }
