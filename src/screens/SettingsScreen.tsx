@@ -42,6 +42,18 @@ export function SettingsScreen(): ReactNode {
             title={t("settings.sources")}
             onPress={() => navigation.navigate("Sources")}
           />
+          <ListRow
+            icon="download"
+            hue="violet"
+            title={t("exporting.title")}
+            onPress={() => navigation.navigate("Export")}
+          />
+          <ListRow
+            icon="upload"
+            hue="teal"
+            title={t("importing.title")}
+            onPress={() => navigation.navigate("Import")}
+          />
         </Group>
         <SectionTitle>{t("settings.app")}</SectionTitle>
         <Group>

@@ -1,0 +1,70 @@
+import type { importing as english } from "../en/importing"
+import type { ArabicCatalogue } from "../types"
+
+export const importing: ArabicCatalogue<typeof english> = {
+  title: "استيراد",
+  introTitle: "استعد فوائدك",
+  introMessage: "اختر نسخة احتياطية كاملة أو ملف JSON، من هذا الحساب أو من غيره.",
+  rules: {
+    summary: "ترى ملخصًا قبل أن يتغيّر شيء",
+    newer: "لا تُستبدل فائدة بنسخة أقدم منها",
+    repeat: "تكرار الاستيراد لا يكرّر الفوائد",
+  },
+  choose: "اختر ملفًا",
+  chooseAnother: "اختر ملفًا آخر",
+  waitForSync: "يُتاح الاستيراد بعد أن يُتمّ هذا الجهاز مزامنته الأولى، حتى لا يتكرر شيء.",
+  checking: "جارٍ فحص الملف",
+  running: "جارٍ الاستيراد",
+  leaveMessage: "يبقى ما استُورد، ويمكنك استيراد الملف ثانيةً لإضافة الباقي.",
+  readyTitle: "جاهز للاستيراد",
+  readyMessage: "لم يتغيّر شيء بعد.",
+  exportedAt: "صُدّر في {{date}}",
+  start: "استورد",
+  nothingTitle: "لا جديد في هذا الملف",
+  nothingMessage: "لن يغيّر هذا الملف شيئًا في حسابك.",
+  doneTitle: "اكتمل الاستيراد",
+  doneMessage: "حُفظ على هذا الجهاز، ويصل إلى أجهزتك الأخرى بالمزامنة.",
+  viewNotes: "اعرض الفوائد",
+  stoppedTitle: "توقّف الاستيراد",
+  resume: "استورد الباقي",
+  failedTitle: "لم يكتمل الاستيراد",
+  refusedTitle: "تعذّر استيراد هذا الملف",
+  unchanged: "لم يتغيّر شيء في حسابك.",
+  counts: {
+    add: "فوائد جديدة",
+    restore: "فوائد محذوفة تُستعاد",
+    update: "فوائد يحدّثها الملف",
+    keep: "موجودة في حسابك",
+    files: "الصور والتسجيلات",
+    sources: "المصادر",
+    sciences: "العلوم التي أضفتها",
+    series: "السلاسل",
+    withoutFile: "فوائد بلا صورتها أو تسجيلها",
+    skip: "فوائد متروكة لأنها بلا نص",
+  },
+  filesMissing:
+    "بعض الصور أو التسجيلات ليست في هذا الملف أو تالفة. تُضاف لاحقًا إن استوردت نسخة كاملة فيها.",
+  problems: {
+    not_export:
+      "ليس هذا ملف تصدير من «شوارد». اختر نسخة احتياطية كاملة أو ملف JSON، فالنص العادي لا يُستورد.",
+    truncated: "الملف ناقص. نزّله أو انسخه مرة أخرى، أو صدّر ملفًا جديدًا.",
+    damaged: "الملف تالف، أو عُدّل فلم يعد صالحًا. استخدم الملف الأصلي أو صدّر ملفًا جديدًا.",
+    not_utf8: "حُفظ الملف بترميز آخر. احفظه بترميز UTF-8 أو استخدم الملف الأصلي.",
+    encrypted: "ملف ZIP محمي بكلمة مرور. فكّ ضغطه ثم اضغطه دون كلمة مرور.",
+    too_large: "محتوى الملف أكبر بكثير مما يكون في ملفات التصدير.",
+    several_exports: "في ملف ZIP أكثر من نسخة احتياطية. اضغط كل نسخة وحدها.",
+    newer_version:
+      "أنشأه إصدار أحدث من «شوارد» (الصيغة {{version, number}}). حدّث التطبيق ثم أعد المحاولة.",
+  },
+  recordProblems: {
+    invalid: "في {{record}}: الحقل «{{field}}» مفقود أو غير صالح.",
+    too_long: "في {{record}}: الحقل «{{field}}» أطول من الحد.",
+    duplicate: "في {{record}}: قيمة الحقل «{{field}}» مكررة.",
+  },
+  records: {
+    notes: "الفائدة رقم {{position, number}}",
+    sources: "المصدر رقم {{position, number}}",
+    sciences: "العلم رقم {{position, number}}",
+    series: "السلسلة رقم {{position, number}}",
+  },
+}
