@@ -75,7 +75,10 @@ export function InfoPanel({ children, ...props }: InfoPanelProps): ReactNode {
           onAccessibilityEscape={isExpanded ? () => snapPanel(false) : undefined}
         >
           <View
-            onLayout={({ nativeEvent }) => isExpanded || setHeaderHeight(nativeEvent.layout.height)}
+            onLayout={({ nativeEvent: { layout } }) => {
+              // A covered screen can report a height of 0, which is not a valid snap point.
+              if (!isExpanded && layout.height > 0) setHeaderHeight(layout.height)
+            }}
           >
             <PanelHeader
               {...props}
