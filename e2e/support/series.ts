@@ -1,4 +1,4 @@
-import type { Locator } from "@playwright/test"
+import { expect, type Locator } from "@playwright/test"
 
 import type { PreviewDevice } from "./previewDevice"
 
@@ -20,4 +20,10 @@ export async function holdSeriesRow(
   await page.mouse.down()
   await page.waitForTimeout(HOLD_MS)
   return { x, y }
+}
+
+/** Waits for the panel to rise: Playwright would otherwise scroll its clipped container. */
+export async function pressInInfoPanel(device: PreviewDevice, name: string): Promise<void> {
+  await expect(device.getControl(name)).toBeInViewport({ ratio: 1 })
+  await device.press(name)
 }

@@ -2,7 +2,7 @@ import { createSeries } from "@/lib/series/series"
 
 import { createNotes } from "../../test/support/noteFactory"
 import { expect, test } from "../support/fixtures"
-import { holdSeriesRow } from "../support/series"
+import { holdSeriesRow, pressInInfoPanel } from "../support/series"
 
 test("browsing", async ({ demoDevice: phone, capture }) => {
   const { t } = phone
@@ -71,12 +71,14 @@ test("ordering and reading a series", async ({ demoDevice: phone, capture }) => 
   await capture(phone, "series-removed")
 
   await phone.press(t("common.undo"))
+  await expect(phone.getControl(t("series.moveUp", { title: "الآنية" }))).toBeVisible()
   await phone.press(t("common.more"))
   await capture(phone, "series-menu")
 
   await phone.press(t("common.close"))
   await firstRow.click()
-  await phone.press(t("series.next", { name: "أحكام الطهارة" }))
+  await pressInInfoPanel(phone, t("series.next", { name: "أحكام الطهارة" }))
+  await expect(phone.getControl("الآنية", "heading")).toBeVisible()
   await capture(phone, "note-in-series")
 
   await phone.press(new RegExp(t("noteInfo.expand")))

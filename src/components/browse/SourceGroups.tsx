@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 import { usePagedQuery } from "@/components/app/useAccountQuery"
 import { getSourceIcon } from "@/components/sources/sourceIcons"
 import { IconTile } from "@/components/ui/IconTile"
+import { useDirection } from "@/i18n/language"
 import { listSourceGroups, type SourceGroup } from "@/lib/browse/sourceGroups"
 
 import { GroupList } from "./GroupList"
@@ -25,7 +26,10 @@ function SourceRow({ source, noteCount }: SourceGroup): ReactNode {
 }
 
 export function SourceGroups(): ReactNode {
-  const groups = usePagedQuery(["sourceGroups"], listSourceGroups)
+  const direction = useDirection()
+  const groups = usePagedQuery(["sourceGroups", direction], (account, cursor) =>
+    listSourceGroups(account, direction, cursor)
+  )
   return (
     <GroupList
       query={groups}

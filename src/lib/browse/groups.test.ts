@@ -40,7 +40,7 @@ function createRange(length: number) {
 
 describe("by source", () => {
   async function readGroups() {
-    const groups = await readAllPages(cursor => listSourceGroups(account, cursor))
+    const groups = await readAllPages(cursor => listSourceGroups(account, "rtl", cursor))
     return groups.map(group => [group.source?.name ?? null, group.noteCount])
   }
 
@@ -53,6 +53,13 @@ describe("by source", () => {
       ["الموطأ", 2],
       [null, 1],
     ])
+  })
+
+  test("lists the interface's alphabet first", async () => {
+    for (const name of ["Essays", "الموطأ"])
+      await createNote(account, { sourceId: await createSource(name) })
+
+    expect((await readGroups()).map(([name]) => name)).toEqual(["الموطأ", "Essays"])
   })
 
   test("leaves out a source without notes", async () => {
