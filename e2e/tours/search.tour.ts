@@ -7,7 +7,7 @@ async function openFilter(
 ): Promise<void> {
   const name = phone.t(`search.fields.${field}`)
   await phone.press(phone.t("search.openFilter", { name }))
-  await phone.getControl(phone.t("common.close")).click({ trial: true })
+  await expect(phone.getControl(phone.t("common.close"))).toBeInViewport()
 }
 
 test("searching", async ({ demoDevice: phone, capture }) => {
@@ -27,14 +27,6 @@ test("searching", async ({ demoDevice: phone, capture }) => {
   await expect(phone.getCard("معنى الطهارة")).toBeVisible()
   await capture(phone, "search-inside-words")
 
-  await openFilter(phone, "type")
-  await capture(phone, "search-filter-type")
-  await phone.press(t("common.close"))
-
-  await openFilter(phone, "scienceId")
-  await capture(phone, "search-filter-science")
-  await phone.press(t("common.close"))
-
   await openFilter(phone, "sourceId")
   await phone.press(/^جامع العلوم/)
   await expect(phone.getText(t("search.emptyTitle"))).toBeVisible()
@@ -47,12 +39,27 @@ test("searching", async ({ demoDevice: phone, capture }) => {
   await phone.press(t("search.clearFilters"))
   await expect(phone.getText(t("search.recent"))).toBeVisible()
   await capture(phone, "search-recent")
+})
+
+test("choosing filters", async ({ demoDevice: phone, capture }) => {
+  const { t } = phone
+  await phone.press(t("common.tabs.Search"), "tab")
+
+  await openFilter(phone, "type")
+  await capture(phone, "search-filter-type")
+  await phone.press(t("common.close"))
+
+  await openFilter(phone, "scienceId")
+  await capture(phone, "search-filter-science")
+  await phone.press(t("common.close"))
 
   await openFilter(phone, "dateRange")
   await capture(phone, "search-filter-date")
   await phone.press(t("search.dates.custom"))
-  await phone.press(new RegExp(`^${t("search.dates.from")}, `))
+  await expect(phone.getControl(t("search.dates.apply"))).toBeInViewport()
   await capture(phone, "search-filter-date-custom")
+  await phone.press(new RegExp(`^${t("search.dates.from")}, `))
+  await capture(phone, "search-filter-date-picker")
   await phone.press(t("search.dates.apply"))
   await expect(phone.getControl(t("search.clearFilters"))).toBeVisible()
   await capture(phone, "search-date-range")

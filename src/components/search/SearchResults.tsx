@@ -63,7 +63,7 @@ export function SearchResults({
   const isFiltered = hasFilters(filters)
   const terms = parseQuery(query)
   const header = (
-    <View className="min-h-11 flex-row flex-wrap items-center justify-between ps-5">
+    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between ps-5">
       <Text variant="caption" weight="medium" color="muted">
         {count ? summary : null}
       </Text>

@@ -36,7 +36,7 @@ export function SearchStart({ recentSearches, onSelect }: SearchStartProps): Rea
   return (
     <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
       <View className="w-full max-w-170 self-center px-4 pb-4">
-        <View className="flex-row flex-wrap items-baseline justify-between">
+        <View className="-me-4 flex-row flex-wrap items-baseline justify-between">
           <SectionTitle>{t("search.recent")}</SectionTitle>
           <Button
             variant="plain"

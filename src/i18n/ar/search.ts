@@ -4,7 +4,7 @@ import type { ArabicCatalogue } from "../types"
 export const search: ArabicCatalogue<typeof english> = {
   query: "ابحث في فوائدك",
   startTitle: "اعثر على أي فائدة",
-  startMessage: "اكتب كلمة أو بعضها، بالتشكيل والهمزات أو دونها، أو اختر ما تصفّي به النتائج.",
+  startMessage: "اكتب كلمة أو بعضها، ولا يضرّك اختلاف التشكيل والهمزات.",
   recent: "آخر ما بحثت عنه",
   clearRecent: "مسح الكل",
   removeRecent: "إزالة «{{query}}» من سجل البحث",
