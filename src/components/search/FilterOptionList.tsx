@@ -6,8 +6,8 @@ import { View } from "react-native"
 import { Divider } from "@/components/ui/Group"
 import { SearchField } from "@/components/ui/SearchField"
 import { Text } from "@/components/ui/Text"
-import { containsTerms } from "@/lib/search/matches"
-import { parseQuery } from "@/lib/search/terms"
+import { createMatcher } from "@/lib/suggestions/matching"
+import { normalizeText } from "@/lib/text/normalize"
 
 import { FilterOptionRow } from "./FilterOptionRow"
 import type { FilterOption } from "./useFilterOptions"
@@ -21,9 +21,9 @@ interface FilterOptionListProps {
 export function FilterOptionList({ options, onSelect }: FilterOptionListProps): ReactNode {
   const { t } = useTranslation()
   const [query, setQuery] = useState("")
-  const terms = parseQuery(query)
+  const isMatch = createMatcher(query)
   const matchingOptions = options.filter(({ name, subtitle }) =>
-    containsTerms([name, subtitle].join(" "), terms)
+    isMatch(normalizeText([name, subtitle].join(" ")))
   )
 
   function getCornerClasses(index: number): string {

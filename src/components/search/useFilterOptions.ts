@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next"
 import { useAccountQuery } from "@/components/app/useAccountQuery"
 import { NOTE_TYPE_APPEARANCE } from "@/components/notes/noteAppearance"
 import { useTaxonomy } from "@/components/sciences/useTaxonomy"
-import { getSourceIcon } from "@/components/sources/sourceIcons"
+import { getSourceHue, getSourceIcon } from "@/components/sources/sourceIcons"
 import type { IconName } from "@/components/ui/Icon"
 import type { NoteType } from "@/lib/notes/types"
 import { type FilterField, type FilterValue, listFilterValues } from "@/lib/search/filterValues"
@@ -42,7 +42,7 @@ export function useFilterOptions(
   const taxonomy = useTaxonomy()
   const selectedValue = filters[field]
   const needsSources = field === "sourceId" && (isOpen || selectedValue !== undefined)
-  const sources = useAccountQuery(["searchSources"], listSources, { enabled: needsSources })
+  const sources = useAccountQuery(["sources"], listSources, { enabled: needsSources })
   const values = useAccountQuery(
     ["filterValues", field, filters.sourceId],
     account => listFilterValues(account, field, filters.sourceId),
@@ -66,7 +66,8 @@ export function useFilterOptions(
       case "sourceId": {
         const source = sources.data?.find(({ id }) => id === value)
         if (!source) return undefined
-        return { name: source.name, subtitle: source.author, icon: getSourceIcon(source.kind) }
+        const { name, author, kind } = source
+        return { name, subtitle: author, icon: getSourceIcon(kind), hue: getSourceHue(kind) }
       }
       case "type": {
         const type = value as NoteType

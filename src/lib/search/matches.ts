@@ -23,13 +23,6 @@ function containsTerm(spellings: string, term: SearchTerm): boolean {
   return term.spellings.some(spelling => spellings.includes(spelling))
 }
 
-/** Whether `text` matches as a note with that text would. */
-export function containsTerms(text: string, terms: SearchTerm[]): boolean {
-  if (terms.length === 0) return true
-  const spellings = getSpellings(text).join(" ")
-  return terms.every(term => containsTerm(spellings, term))
-}
-
 /** The words of `text` that contain at least one of `terms`, in order. */
 export function findMatchingWords(text: string, terms: SearchTerm[]): MatchingWord[] {
   const words = [...text.matchAll(WORDS)]

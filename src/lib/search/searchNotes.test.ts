@@ -1,14 +1,10 @@
 import fc from "fast-check"
 
 import type { Account } from "@/lib/account/account"
+import { PAGE_SIZE } from "@/lib/database/keyset"
 import { deleteNote, restoreNote } from "@/lib/notes/mutations"
 import type { NoteFilter } from "@/lib/notes/types"
-import {
-  countSearchResults,
-  SEARCH_PAGE_SIZE,
-  searchNotes,
-  WINDOW_SIZE,
-} from "@/lib/search/searchNotes"
+import { countSearchResults, searchNotes, WINDOW_SIZE } from "@/lib/search/searchNotes"
 
 import { createNote, createNotes, editNote } from "../../../test/support/noteFactory"
 import { createOfflineAccount, disposeDevices } from "../../../test/support/testDevice"
@@ -197,7 +193,7 @@ describe("paging", () => {
   })
 
   it("returns each of many notes with one date once", async () => {
-    const bodies = Array.from({ length: SEARCH_PAGE_SIZE * 2 }, (_, index) => `يوم ${index}`)
+    const bodies = Array.from({ length: PAGE_SIZE * 2 }, (_, index) => `يوم ${index}`)
     await createNotes(
       account,
       bodies.map(body => ({ body }))

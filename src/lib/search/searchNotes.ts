@@ -1,4 +1,5 @@
 import type { Account } from "@/lib/account/account"
+import { createPage, PAGE_LIMIT, PAGE_SIZE } from "@/lib/database/keyset"
 import { buildNoteFilter, type SqlFragment } from "@/lib/notes/filter"
 import { countNotes, getNotesByRowIds, listNotes, selectKeys } from "@/lib/notes/queries"
 import type { Note, NoteFilter, Page } from "@/lib/notes/types"
@@ -13,8 +14,6 @@ interface NoteKey {
   createdAt: string
   rowId: number
 }
-
-export const SEARCH_PAGE_SIZE = 30
 
 /** The number of notes, from the cursor on, that are searched before the whole account is. */
 export const WINDOW_SIZE = 2000
@@ -39,7 +38,7 @@ function selectMatches(terms: SearchTerm[], condition = "true"): SqlFragment {
 function selectKeysAfter(filter: NoteFilter, cursor: string | null): SqlFragment {
   const keys = selectKeys(filter)
   if (cursor === null) return keys
-  const { createdAt, rowId }: NoteKey = JSON.parse(cursor)
+  const [createdAt, rowId]: [string, number] = JSON.parse(cursor)
   return {
     sql: `SELECT createdAt, rowId FROM (${keys.sql}) WHERE (createdAt, rowId) < (?, ?)`,
     parameters: [...keys.parameters, createdAt, rowId],
@@ -70,9 +69,8 @@ function selectAllMatches(keys: SqlFragment, terms: SearchTerm[]): SqlFragment {
   }
 }
 
-/** One key more than a page, which shows whether another page follows. */
 function queryPageKeys(account: Account, { sql, parameters }: SqlFragment): Promise<NoteKey[]> {
-  return account.database.query(`${sql} ${NEWEST_FIRST} LIMIT ${SEARCH_PAGE_SIZE + 1}`, parameters)
+  return account.database.query(`${sql} ${NEWEST_FIRST} ${PAGE_LIMIT}`, parameters)
 }
 
 /** The notes that pass `filter` and contain every term of `query`, newest first. */
@@ -82,19 +80,16 @@ export async function searchNotes(
   cursor: string | null = null
 ): Promise<Page<Note>> {
   const terms = parseQuery(query)
-  if (terms.length === 0) return listNotes(account, { filter, cursor, limit: SEARCH_PAGE_SIZE })
+  if (terms.length === 0) return listNotes(account, { filter, cursor })
 
   const candidates = selectKeysAfter(filter, cursor)
   let keys = await queryPageKeys(account, selectWindowMatches(candidates, terms))
-  if (keys.length <= SEARCH_PAGE_SIZE) {
+  if (keys.length <= PAGE_SIZE) {
     keys = await queryPageKeys(account, selectAllMatches(candidates, terms))
   }
-  const pageKeys = keys.slice(0, SEARCH_PAGE_SIZE)
-  const rowIds = pageKeys.map(key => key.rowId)
-  return {
-    items: await getNotesByRowIds(account, rowIds),
-    nextCursor: keys.length > SEARCH_PAGE_SIZE ? JSON.stringify(pageKeys.at(-1)) : null,
-  }
+  const { items, nextCursor } = createPage(keys, key => [key.createdAt, key.rowId])
+  const rowIds = items.map(key => key.rowId)
+  return { items: await getNotesByRowIds(account, rowIds), nextCursor }
 }
 
 /** The number of notes in all pages of `searchNotes`. */
