@@ -40,7 +40,8 @@ export function ExtractionLayout({ mediaId, action, children }: ExtractionLayout
       </View>
       <View className="flex-1">
         <ScrollContent>{children}</ScrollContent>
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
+        {/* In landscape the field needs all the room that the keyboard leaves. */}
+        <KeyboardStickyView enabled={!isWide} offset={{ opened: bottomInset }}>
           <View className="bg-canvas px-4 pt-2" style={{ paddingBottom: bottomInset + 12 }}>
             {action}
           </View>

@@ -9,7 +9,7 @@ import { useAnnouncement } from "@/components/ui/useAnnouncement"
 import { useViewport } from "@/theme/viewport"
 
 /** The field scrolls on its own, so that the choice below it stays in view. */
-const MIN_FIELD_HEIGHT = 160
+const MIN_FIELD_HEIGHT = 120
 
 interface ExtractionReviewProps {
   text: string

@@ -31,9 +31,11 @@ export function findInkThreshold({ pixels }: GrayImage): number {
     darkCount += histogram[value]
     darkTotal += histogram[value] * value
     const lightCount = pixels.length - darkCount
-    const meanDifference = darkTotal / darkCount - (total - darkTotal) / lightCount
-    const variance = darkCount * lightCount * meanDifference ** 2
-    if (variance > best.variance) best = { threshold: value + 1, variance }
+    const darkMean = darkTotal / darkCount
+    const lightMean = (total - darkTotal) / lightCount
+    const variance = darkCount * lightCount * (lightMean - darkMean) ** 2
+    // Not `value`: in a black-and-white scan that is nearly black, which erodes rotated strokes.
+    if (variance > best.variance) best = { threshold: (darkMean + lightMean) / 2, variance }
   }
   return Math.min(best.threshold, MAX_INK_THRESHOLD)
 }
@@ -89,6 +91,11 @@ export function estimateLetterHeight(components: Component[]): number {
     if (remainingWeight <= 0) return getHeight(component)
   }
   return 0
+}
+
+/** The number of ink pixels. */
+export function getInkArea(components: Component[]): number {
+  return getSum(components.map(({ area }) => area))
 }
 
 /** A frame, a rule, a picture or the edge of the page. */

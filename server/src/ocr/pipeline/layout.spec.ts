@@ -74,6 +74,13 @@ describe("lines", () => {
     expect(findPageLines(page)).toHaveLength(3)
   })
 
+  test("a line just below a large heading is not taken for its vowel marks", () => {
+    const heading = [0, 1, 2].map(index => createComponent(100 + index * 110, 20, 90, 70))
+    const page = drawBoxes(600, 300, [...heading, ...createRows(10, 115, 3)])
+
+    expect(findPageLines(page)).toHaveLength(4)
+  })
+
   test("a wide gap in the middle marks one line of verse", () => {
     const page = drawBoxes(1200, 100, [...createRows(10, 30, 1), ...createRows(650, 30, 1)])
 

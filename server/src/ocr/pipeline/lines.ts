@@ -1,4 +1,10 @@
-import { type Component, estimateLetterHeight, isLetter, type LabelledImage } from "./components.js"
+import {
+  type Component,
+  estimateLetterHeight,
+  getInkArea,
+  isLetter,
+  type LabelledImage,
+} from "./components.js"
 import { type Box, getBounds, getCenterX, getCenterY } from "./image.js"
 import { getRidgePoint, type Ridge, type RidgePoint, traceRidges } from "./ridges.js"
 import { findMaximum, getMedian, getQuantile } from "./statistics.js"
@@ -7,7 +13,7 @@ import { findMaximum, getMedian, getQuantile } from "./statistics.js"
 /** The axis follows the bend of the page over this distance, and ignores single letters. */
 const AXIS_SIGMA = 2.5
 const MAX_FRAGMENT_OFFSET = 0.75
-const MAX_MARK_DISTANCE = 0.6
+const MAX_MARK_DISTANCE = 0.75
 const MAX_MARK_HEIGHT = 0.7
 
 export interface TextLine extends Box {
@@ -36,7 +42,11 @@ export function findLines(
   if (letters.length === 0) return []
   const fragments = assignLetters(letters, traceRidges(image, letters, letterHeight))
   const candidates = groupFragments(fragments).map(createLine)
-  const lines = candidates.filter(line => !candidates.some(other => isRowOfMarks(line, other)))
+  // A line of the page's usual size is text, however near it is to a large heading.
+  const lines = candidates.filter(
+    line =>
+      line.letterHeight > 0.8 * letterHeight || !candidates.some(other => isRowOfMarks(line, other))
+  )
   const assigned = new Set(lines.flatMap(line => line.components))
   for (const mark of components.filter(component => !assigned.has(component))) {
     const line = findMaximum(lines, candidate => -getMarkDistance(mark, candidate))
@@ -69,7 +79,9 @@ function assignLetters(letters: Component[], ridges: Ridge[]): Fragment[] {
 /** Rejoins a line that wide gaps broke up, and absorbs the ridges of its large vowel marks. */
 function groupFragments(fragments: Fragment[]): Fragment[][] {
   const groups: { members: Fragment[]; letterHeight: number }[] = []
-  for (const fragment of fragments.toSorted((a, b) => getInk(b) - getInk(a))) {
+  for (const fragment of fragments.toSorted(
+    (a, b) => getInkArea(b.letters) - getInkArea(a.letters)
+  )) {
     const getOffset = ({ members, letterHeight }: (typeof groups)[number]): number =>
       Math.min(...members.map(member => getVerticalOffset(member, fragment))) / letterHeight
     const group = findMaximum(groups, candidate => -getOffset(candidate))
@@ -77,10 +89,6 @@ function groupFragments(fragments: Fragment[]): Fragment[][] {
     else groups.push({ members: [fragment], letterHeight: estimateLetterHeight(fragment.letters) })
   }
   return groups.map(({ members }) => members)
-}
-
-function getInk({ letters }: Fragment): number {
-  return letters.reduce((sum, { area }) => sum + area, 0)
 }
 
 /** Measured where the two fragments are horizontally nearest. */

@@ -2,6 +2,7 @@ import { splitColumns } from "./columns.js"
 import {
   estimateLetterHeight,
   findInkThreshold,
+  getInkArea,
   isGraphic,
   labelComponents,
   type LabelledImage,
@@ -13,10 +14,12 @@ import { cropLine } from "./line-image.js"
 import type { Language, LineRecognizer } from "./line-recognizer.js"
 import { findLines, type TextLine } from "./lines.js"
 import { estimateLineAngle } from "./skew.js"
-import { findMaximum, getSum } from "./statistics.js"
+import { findMaximum } from "./statistics.js"
 
 /** In pixels. Smaller shapes are grain, or too small to read. */
 const MIN_LETTER_HEIGHT = 7
+/** Dense bold print stays below it; stone, cloth and foliage do not. */
+const MAX_INK_RATIO = 0.35
 /** Added to the estimated line angle, most probable first. */
 const TURN_DEGREES = [0, 180, 90, 270]
 /** Tracing the lines absorbs a smaller angle without the blur of a rotation. */
@@ -25,6 +28,7 @@ const SAMPLE_LINE_COUNT = 2
 /** With a sample this legible, no further turn is tried. */
 const UPRIGHT_LEGIBILITY = 55
 const MIN_PAGE_LEGIBILITY = 35
+const MIN_SAMPLE_LEGIBILITY = 25
 
 export interface Page {
   image: LabelledImage
@@ -43,6 +47,7 @@ export async function findUprightPage(
   const threshold = findInkThreshold(flattened)
   const unrotated = labelComponents(flattened, threshold)
   if (estimateLetterHeight(unrotated.components) < MIN_LETTER_HEIGHT) return undefined
+  if (getInkArea(unrotated.components) > MAX_INK_RATIO * flattened.pixels.length) return undefined
   const lineAngle = estimateLineAngle(unrotated)
   let best: Page | undefined
   for (const angle of TURN_DEGREES.map(turn => lineAngle + turn)) {
@@ -52,7 +57,11 @@ export async function findUprightPage(
         : labelComponents(rotateImage(flattened, angle), threshold)
     const page = await samplePage(image, recognizeLine)
     if (page.legibility >= UPRIGHT_LEGIBILITY) return page
-    if (page.legibility > (best?.legibility ?? MIN_PAGE_LEGIBILITY)) best = page
+    // One doubtful line can be chance, so every line of the sample counts here.
+    const isText = [...page.sample.values()].every(
+      ({ legibility }) => legibility > MIN_SAMPLE_LEGIBILITY
+    )
+    if (isText && page.legibility > (best?.legibility ?? MIN_PAGE_LEGIBILITY)) best = page
   }
   return best
 }
@@ -65,10 +74,9 @@ export function analyzeLayout(image: LabelledImage): Layout<TextLine[]> {
 
 async function samplePage(image: LabelledImage, recognizeLine: LineRecognizer): Promise<Page> {
   const layout = analyzeLayout(image)
-  const getInk = (line: TextLine): number => getSum(line.components.map(({ area }) => area))
   const longestLines = listBlocks(layout, true)
     .flat()
-    .sort((a, b) => getInk(b) - getInk(a))
+    .sort((a, b) => getInkArea(b.components) - getInkArea(a.components))
     .slice(0, SAMPLE_LINE_COUNT)
   const readings = await Promise.all(
     longestLines.map(line => readLine(cropLine(image, line), "ara", recognizeLine))

@@ -39,6 +39,12 @@ describe("components", () => {
     expect(pixels.filter(value => value < threshold)).toEqual(Uint8Array.of(40, 50))
   })
 
+  test("the threshold of a black-and-white scan is mid-grey", () => {
+    expect(findInkThreshold({ width: 3, height: 1, pixels: Uint8Array.of(0, 255, 255) })).toBe(
+      127.5
+    )
+  })
+
   test("areas that touch at a corner are one component", () => {
     const boxes = [createComponent(0, 0, 2, 2), createComponent(2, 2, 2, 2)]
     const image = drawBoxes(10, 10, [...boxes, createComponent(6, 6, 3, 3)])

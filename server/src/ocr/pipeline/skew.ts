@@ -1,4 +1,4 @@
-import { estimateLetterHeight, isGraphic, type LabelledImage } from "./components.js"
+import { estimateLetterHeight, getInkArea, isGraphic, type LabelledImage } from "./components.js"
 import { findMaximum } from "./statistics.js"
 
 const MAX_POINT_COUNT = 20_000
@@ -29,7 +29,7 @@ export function estimateLineAngle(image: LabelledImage): number {
 function sampleTextPoints(image: LabelledImage, letterHeight: number): Point[] {
   const text = image.components.filter(component => !isGraphic(component, letterHeight))
   const textLabels = new Set(text.map(({ label }) => label))
-  const stride = Math.ceil(text.reduce((sum, { area }) => sum + area, 0) / MAX_POINT_COUNT)
+  const stride = Math.ceil(getInkArea(text) / MAX_POINT_COUNT)
   const points: Point[] = []
   let inkCount = 0
   for (let index = 0; index < image.labels.length; index++) {
