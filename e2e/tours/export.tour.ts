@@ -112,10 +112,12 @@ test("importing", async ({ account, launchDevice, email, capture }) => {
   await phone.press(t("importing.resume"))
   await expect(phone.getText(t("importing.doneTitle"))).toBeVisible()
   await capture(phone, "import-done")
+})
 
-  await phone.press(t("importing.viewNotes"))
-  await openSettingsRow(phone, t("importing.title"))
-  await chooseImportFile(phone, { name: fileName, buffer: backup })
-  await expect(phone.getText(t("importing.nothingTitle"))).toBeVisible()
+test("importing what the account has", async ({ account, demoDevice: phone, capture }) => {
+  const { fileName, content } = await exportFile(account, "json")
+  await openSettingsRow(phone, phone.t("importing.title"))
+  await chooseImportFile(phone, { name: fileName, buffer: content })
+  await expect(phone.getText(phone.t("importing.nothingTitle"))).toBeVisible()
   await capture(phone, "import-nothing-new")
 })

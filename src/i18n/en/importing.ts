@@ -41,7 +41,7 @@ export const importing = {
     skip: "Left out, as they have no text",
   },
   filesMissing:
-    "Some photos or recordings are not in this file, or are damaged. Importing a full backup that has them adds them later.",
+    "Some photos or recordings are missing from this file or damaged. You can add them later by importing a full backup.",
   problems: {
     not_export:
       "It is not a Shawarid export. Choose a full backup or a JSON export; plain text cannot be imported.",

@@ -1,5 +1,5 @@
 import type { Account } from "@/lib/account/account"
-import { readFile, writeFile, type ChunkWriter } from "@/lib/export/fileStreams"
+import { readFile, writeFile } from "@/lib/export/fileStreams"
 import {
   createProgressReporter,
   type JobOptions,
@@ -11,7 +11,7 @@ import {
   writeClassification,
   type ClassificationPlan,
 } from "@/lib/import/classificationPlan"
-import { openImportFile, type ImportFile } from "@/lib/import/importFile"
+import { openImportFile, type ChunkSource, type ImportFile } from "@/lib/import/importFile"
 import {
   listNeededFiles,
   loadAccountState,
@@ -46,7 +46,31 @@ interface ImportRun {
   account: Account
   importFile: ImportFile
   summary: ImportSummary
-  reportProgress: ProgressReporter
+}
+
+/** Makes every read of `importFile` report progress, which is also where a cancellation rejects. */
+function addProgress(importFile: ImportFile, reportProgress: ProgressReporter): ImportFile {
+  let readBytes = 0
+
+  function trackSource(source: ChunkSource): ChunkSource {
+    return {
+      read: write =>
+        source.read(async chunk => {
+          await write(chunk)
+          readBytes += chunk.length
+          await reportProgress({ stage: "notes", ratio: readBytes / importFile.totalBytes })
+        }),
+    }
+  }
+
+  return {
+    ...importFile,
+    document: trackSource(importFile.document),
+    findMedia(file) {
+      const source = importFile.findMedia(file)
+      return source && trackSource(source)
+    },
+  }
 }
 
 function runImport<Result>(
@@ -57,10 +81,10 @@ function runImport<Result>(
 ): Promise<Result> {
   const noteCounts = { add: 0, restore: 0, update: 0, keep: 0, skip: 0, withoutFile: 0 }
   const summary = { ...noteCounts, files: 0, sources: 0, sciences: 0, series: 0 }
-  const reportProgress = createProgressReporter(options)
-  return readFile(account.services.files, uri, async reader =>
-    operation({ account, importFile: await openImportFile(reader), summary, reportProgress })
-  )
+  return readFile(account.services.files, uri, async reader => {
+    const importFile = addProgress(await openImportFile(reader), createProgressReporter(options))
+    return operation({ account, importFile, summary })
+  })
 }
 
 function countNotes(summary: ImportSummary, plans: NotePlan[]): void {
@@ -76,23 +100,18 @@ function countClassification(summary: ImportSummary, plan: ClassificationPlan): 
   summary.series = plan.series.length
 }
 
-type FileConsumer = (
-  file: ImportedFile,
-  read: (write: ChunkWriter) => Promise<void>
-) => Promise<void>
-
 /** Passes each of `files` that the archive holds to `consume`. Returns the ids of the intact ones. */
 async function unpackFiles(
-  { importFile, summary, reportProgress }: ImportRun,
+  { importFile, summary }: ImportRun,
   files: ImportedFile[],
-  consume: FileConsumer
+  consume: (file: ImportedFile, source: ChunkSource) => Promise<void>
 ): Promise<string[]> {
   const intactIds: string[] = []
   for (const file of files) {
     const entry = importFile.findMedia(file)
     if (!entry) continue
     try {
-      await consume(file, write => entry.read(chunk => write(chunk).then(() => reportProgress())))
+      await consume(file, entry)
       intactIds.push(file.id)
       summary.files++
     } catch (error) {
@@ -110,12 +129,12 @@ export function previewImport(
   options: JobOptions = {}
 ): Promise<ImportPreview> {
   return runImport(account, uri, options, async run => {
-    const { importFile, summary, reportProgress } = run
+    const { importFile, summary } = run
     const intactIds = new Set<string | null>()
-    const document = await readDocument(importFile.document, reportProgress, async notes => {
+    const document = await readDocument(importFile.document, async notes => {
       const state = await loadAccountState(account.database, notes, account.getTimestamp())
       const files = listNeededFiles(notes, state).filter(file => !intactIds.has(file.id))
-      const ids = await unpackFiles(run, files, (_, read) => read(() => Promise.resolve()))
+      const ids = await unpackFiles(run, files, (_, source) => source.read(() => Promise.resolve()))
       ids.forEach(id => intactIds.add(id))
       const plans = notes.map(note => planNote(note, state, intactIds.has(note.mediaId)))
       countNotes(summary, plans)
@@ -142,8 +161,8 @@ async function importNotes(
   const { account, summary } = run
   const notesWithFile = notes.filter(note => note.file !== null)
   const fileState = await loadAccountState(account.database, notesWithFile, account.getTimestamp())
-  await unpackFiles(run, listNeededFiles(notesWithFile, fileState), async (file, read) => {
-    await writeFile(account.services.files, getMediaPath(account, file), read)
+  await unpackFiles(run, listNeededFiles(notesWithFile, fileState), async (file, source) => {
+    await writeFile(account.services.files, getMediaPath(account, file), source.read)
     await writeLocalMedia(account, account.database, [file])
   })
 
@@ -171,9 +190,7 @@ export function applyImport(
   return runImport(account, uri, options, async run => {
     const classification = await writeClassification(account, document)
     countClassification(run.summary, classification)
-    await readDocument(run.importFile.document, run.reportProgress, notes =>
-      importNotes(run, notes, classification)
-    )
+    await readDocument(run.importFile.document, notes => importNotes(run, notes, classification))
     return run.summary
   })
 }

@@ -4,6 +4,7 @@ import { join } from "node:path"
 
 import type { ExportDocument } from "@/lib/export/format"
 import type { ImportError } from "@/lib/import/importError"
+import { BUILT_IN_SCIENCES, SPECIALTIES } from "@/lib/taxonomy/builtIn"
 
 import {
   exportFile,
@@ -81,6 +82,7 @@ test.each([
   ["keys in reverse order", rewriteJson(entries => entries.reverse())],
   ["no null members", rewriteJson(entries => entries.filter(([, value]) => value !== null))],
   ["unknown members", rewriteJson(entries => [...entries, ["comment", [1, "two"]]])],
+  ["dates as SQL writes them", JSON_TEXT.replace(/T([\d:.]+)Z"/g, ' $1+0000"')],
   ["dates with an offset", JSON_TEXT.replaceAll('Z"', '+00:00"')],
   [
     "escaped non-ASCII characters",
@@ -93,6 +95,16 @@ test.each([
   await importFile(device, await packZip({ ...(await unpackZip(BACKUP)), "notes.json": jsonText }))
 
   await expectFixtureRecords()
+})
+
+test("every built-in specialty and science can be imported", async () => {
+  await importFile(
+    device,
+    changeFirstNote({ specialties: SPECIALTIES, sciences: BUILT_IN_SCIENCES })
+  )
+
+  const { notes } = await exportRecords(device.account)
+  expect(notes[0]?.sciences).toHaveLength(BUILT_IN_SCIENCES.length)
 })
 
 test("text that spans the reader's chunks is unchanged", async () => {
@@ -181,6 +193,9 @@ describe("names the cause and changes nothing for", () => {
   test("JSON with a syntax error", () =>
     expectRefusal(JSON_TEXT.replace('"sources":', '"sources"'), { code: "damaged" }))
 
+  test("JSON with a comment above it", () =>
+    expectRefusal(`// January\n${JSON_TEXT}`, { code: "damaged" }))
+
   test("a ZIP whose notes fail their checksum", async () => {
     const archive = await packZip({ "notes.json": JSON_TEXT }, { level: 0 })
     archive.write("X", archive.indexOf("A page"))
@@ -206,6 +221,7 @@ describe("names the cause and changes nothing for", () => {
   test.each([
     [{ body: "ع".repeat(20_001) }, "body", "too_long"],
     [{ updatedAt: "yesterday" }, "updatedAt", "invalid"],
+    [{ sciences: [{ id: "Hadith commentary" }] }, "sciences.0.id", "invalid"],
     [{ media: { id: "../../file" } }, "media.id", "invalid"],
   ] as const)("a note with a bad field (%#)", (changes, field, reason) =>
     expectRefusal(changeFirstNote(changes), {

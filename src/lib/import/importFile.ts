@@ -14,10 +14,12 @@ const ALWAYS_ALLOWED_BYTES = 100 * MEGABYTE
 
 const ZIP_SIGNATURE = [0x50, 0x4b]
 
-export type ChunkSource = Pick<ZipEntry, "size" | "read">
+export type ChunkSource = Pick<ZipEntry, "read">
 
 /** A JSON export or a full backup. */
 export interface ImportFile {
+  /** The unpacked size of everything in the file. */
+  totalBytes: number
   document: ChunkSource
   /** The archive's entry for `file`, if it has one of the stated size. */
   findMedia(file: ImportedFile): ChunkSource | undefined
@@ -59,8 +61,8 @@ async function openArchive(reader: FileReader): Promise<ImportFile> {
 
   const entriesByName = new Map(entries.map(entry => [getBaseName(entry), entry]))
   return {
+    totalBytes: unpackedBytes,
     document: {
-      size: documentEntry.size,
       read: write => documentEntry.read(write).catch(reportCorruption("damaged")),
     },
     findMedia({ name, bytes }) {
@@ -82,7 +84,8 @@ export async function openImportFile(reader: FileReader): Promise<ImportFile> {
   const prefix = await reader.read(0, ZIP_SIGNATURE.length)
   if (ZIP_SIGNATURE.every((byte, index) => prefix[index] === byte)) return openArchive(reader)
   return {
-    document: { size: reader.size, read: write => readChunks(reader, write) },
+    totalBytes: reader.size,
+    document: { read: write => readChunks(reader, write) },
     findMedia: () => undefined,
   }
 }

@@ -1,5 +1,4 @@
 import { FORMAT_NAME, FORMAT_VERSION } from "@/lib/export/format"
-import type { ProgressReporter } from "@/lib/export/progress"
 import { ImportError, type Collection } from "@/lib/import/importError"
 import type { ChunkSource } from "@/lib/import/importFile"
 import { createJsonStream, type JsonValue } from "@/lib/import/jsonStream"
@@ -40,7 +39,6 @@ function isCollection(member: string): member is Collection {
  */
 export async function readDocument(
   source: ChunkSource,
-  reportProgress: ProgressReporter,
   onNotes: (notes: ImportedNote[]) => Promise<void>
 ): Promise<ImportedDocument> {
   const header: Header = {}
@@ -74,28 +72,29 @@ export async function readDocument(
     else if (isCollection(member) && !recordError) addRecord(member, index, value)
   }
 
-  /** A file that fails to parse before it shows any sign of being an export is not one. */
-  function parseOrExplain(parse: () => void): void {
+  const stream = createJsonStream(["format", "version", "exportedAt"], addValue)
+
+  /** A file with a syntax error and no sign of being an export is not a damaged one. */
+  function parseChunk(chunk: Uint8Array): void {
     try {
-      parse()
+      stream.write(chunk)
     } catch (error) {
-      const isRecognized = header.format === FORMAT_NAME || seenIds.size > 0
       const isDamaged = error instanceof ImportError && error.problem.code === "damaged"
-      throw isDamaged && !isRecognized ? new ImportError({ code: "not_export" }, error) : error
+      const isExport =
+        header.format === FORMAT_NAME ||
+        seenIds.size > 0 ||
+        new TextDecoder().decode(chunk).includes(FORMAT_NAME)
+      throw isDamaged && !isExport ? new ImportError({ code: "not_export" }, error) : error
     }
   }
 
-  const stream = createJsonStream(["format", "version", "exportedAt"], addValue)
-  let readBytes = 0
   await source.read(async chunk => {
-    parseOrExplain(() => stream.write(chunk))
+    parseChunk(chunk)
     if ("format" in header && "version" in header) {
       assertSupportedHeader(header)
       if (recordError) throw recordError
     }
     if (records.notes.length >= NOTE_BATCH_SIZE) await onNotes(records.notes.splice(0))
-    readBytes += chunk.length
-    await reportProgress({ stage: "notes", ratio: readBytes / source.size })
   })
   stream.end()
   assertSupportedHeader(header)

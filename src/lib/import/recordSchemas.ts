@@ -19,12 +19,22 @@ function allowAbsent<Schema extends z.ZodType>(schema: Schema) {
 const idSchema = z.guid().toLowerCase()
 const optionalTextSchema = allowAbsent(z.string())
 
-export const dateSchema = z.iso
-  .datetime({ offset: true, abort: true })
-  .refine(date => Date.parse(date) >= 0, { abort: true })
-  .overwrite(date => new Date(date).toISOString())
+/** Also takes the forms that SQL and `strftime` write: a space for the T, an offset without a colon. */
+export const dateSchema = z
+  .string()
+  .overwrite(date => date.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"))
+  .pipe(z.iso.datetime({ offset: true }))
+  .transform(Date.parse)
+  .pipe(z.number().min(0))
+  .transform(time => new Date(time).toISOString())
 
-const subjectSchema = z.object({ id: z.string().min(1).max(MAX_TAXONOMY_ID_LENGTH) })
+/** Any id of this form is kept, since a later release may have more built-in ones. */
+const builtInIdSchema = z
+  .string()
+  .max(MAX_TAXONOMY_ID_LENGTH)
+  .regex(/^[a-z][\w-]*(\.[a-z][\w-]*)?$/)
+
+const subjectSchema = z.object({ id: z.union([idSchema, builtInIdSchema]) })
 
 const subjectIdsSchema = z
   .array(subjectSchema)
