@@ -83,17 +83,11 @@ export function rotateImage(image: GrayImage, degrees: number): GrayImage {
   return rotated
 }
 
-/** Copies the columns from `left` to `right`, with `margin` white columns on each side. */
-export function cropColumns(
-  image: GrayImage,
-  left: number,
-  right: number,
-  margin: number
-): GrayImage {
-  const cropped = createImage(right - left + 2 * margin, image.height)
+export function cropColumns(image: GrayImage, left: number, right: number): GrayImage {
+  const cropped = createImage(right - left, image.height)
   for (let y = 0; y < image.height; y++) {
     const row = image.pixels.subarray(y * image.width + left, y * image.width + right)
-    cropped.pixels.set(row, y * cropped.width + margin)
+    cropped.pixels.set(row, y * cropped.width)
   }
   return cropped
 }

@@ -17,6 +17,8 @@ const MIN_CHARACTERS_PER_LINE_HEIGHT = 1.5
 const OTHER_LANGUAGE = { ara: "eng", eng: "ara" } as const
 const LETTER_PATTERNS = { ara: /[\u0621-\u064a]/g, eng: /[a-z]/gi }
 
+type ColumnRange = Pick<Word, "left" | "right">
+
 export interface LineReading {
   language: Language
   words: Word[]
@@ -50,7 +52,12 @@ export async function rereadForeignWords(
   const result: Word[] = []
   for (const run of splitRuns(words, word => mayBeForeign(word, language))) {
     const replacement = mayBeForeign(run[0], language)
-      ? await recognizeRun(image, run, otherLanguage, recognizeLine)
+      ? await recognizeColumns(
+          image,
+          getRunBounds(run, words, image.width),
+          otherLanguage,
+          recognizeLine
+        )
       : []
     const isBetter =
       getConfidence(replacement) > Math.max(MIN_REPLACEMENT_CONFIDENCE, getConfidence(run)) &&
@@ -105,16 +112,25 @@ function splitRuns(words: Word[], predicate: (word: Word) => boolean): Word[][] 
   return runs
 }
 
-async function recognizeRun(
+/** Reaches halfway to the neighbouring words, since the box of a misread word can miss letters. */
+function getRunBounds(run: Word[], words: Word[], lineWidth: number): ColumnRange {
+  const left = Math.min(...run.map(word => word.left))
+  const right = Math.max(...run.map(word => word.right))
+  const others = words.filter(word => !run.includes(word))
+  const ends = others.filter(word => word.left < left).map(word => (word.right + left) / 2)
+  const starts = others.filter(word => word.right > right).map(word => (word.left + right) / 2)
+  return {
+    left: Math.round(Math.min(left, Math.max(0, ...ends))),
+    right: Math.round(Math.max(right, Math.min(lineWidth, ...starts))),
+  }
+}
+
+async function recognizeColumns(
   image: GrayImage,
-  run: Word[],
+  { left, right }: ColumnRange,
   language: Language,
   recognizeLine: LineRecognizer
 ): Promise<Word[]> {
-  // Tesseract's word boxes can miss the outer strokes.
-  const margin = Math.round(image.height / 8)
-  const left = Math.max(0, Math.min(...run.map(word => word.left)) - margin)
-  const right = Math.min(image.width, Math.max(...run.map(word => word.right)) + margin)
-  const words = await recognizeLine(cropColumns(image, left, right, 0), language)
+  const words = await recognizeLine(cropColumns(image, left, right), language)
   return words.map(word => ({ ...word, left: word.left + left, right: word.right + left }))
 }
