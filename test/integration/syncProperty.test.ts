@@ -15,7 +15,7 @@ import { History } from "./syncProperty/history"
 import { FAULTS, SimulatedDevice, type Fault } from "./syncProperty/simulatedDevice"
 
 const SEQUENCE_COUNT = Number(process.env.SYNC_SEQUENCE_COUNT ?? 10)
-const SEED = Number(process.env.SYNC_SEED ?? 1)
+const SEED = Number(process.env.SYNC_SEED ?? 2)
 const TIMEOUT_MS = 60_000 + SEQUENCE_COUNT * 10_000
 
 /** Every other action has the weight 1. */

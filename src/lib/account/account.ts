@@ -1,6 +1,7 @@
 import { createApiClient, type ApiClient, type ApiOptions } from "@/lib/api/client"
 import { createTransferClient, type TransferClient } from "@/lib/api/transferClient"
 import { openDatabase, type Database, type SqlExecutor } from "@/lib/database/database"
+import { removeExports } from "@/lib/export/exportDirectory"
 import { removeUnusedMedia } from "@/lib/media/mediaStorage"
 import { clearUnchangedDrafts } from "@/lib/notes/drafts"
 import type { DeviceServices } from "@/lib/services"
@@ -96,7 +97,9 @@ export async function openAccount(
     subscribeToChanges: changeFeed.subscribe,
   }
   const engine = startSyncEngine(account, changeFeed, syncState)
-  const cleanup = removeUnusedMedia(account).catch(console.error)
+  const cleanup = Promise.all([removeExports(account), removeUnusedMedia(account)]).catch(
+    console.error
+  )
 
   async function close(): Promise<{ hasUnsyncedWork: boolean }> {
     lifetime.abort()
