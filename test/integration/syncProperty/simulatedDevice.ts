@@ -73,7 +73,9 @@ export class SimulatedDevice {
   }
 
   private trackRequest(response: Promise<RawResponse>) {
-    const request = Promise.allSettled([response]).then(() => this.runningRequests.delete(request))
+    const request: Promise<unknown> = Promise.allSettled([response]).then(() =>
+      this.runningRequests.delete(request)
+    )
     this.runningRequests.add(request)
     return response
   }
