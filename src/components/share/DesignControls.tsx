@@ -51,7 +51,7 @@ function BackgroundOption({ id }: { id: BackgroundId }): ReactNode {
       className={`rounded-card border-2 p-0.5 ${isSelected ? "border-teal-text" : "border-transparent"}`}
       onPress={() => useCardDesign.setState({ backgroundId: id })}
     >
-      <View className="size-13 overflow-hidden rounded-control border border-border">
+      <View className="size-13 [direction:ltr] overflow-hidden rounded-control border border-border">
         <View className="absolute start-0 bottom-0">
           <CardArtwork
             background={BACKGROUNDS[id]}

@@ -11,6 +11,8 @@ import { CardArtwork } from "./CardArtwork"
 import { type CardDesign, SHAPE_HEIGHTS } from "./cardDesign"
 import { CARD_FONTS } from "./cardFonts"
 
+const LATIN_LINE_HEIGHT_RATIO = 1.6
+
 interface ShareCardProps {
   ref?: Ref<View>
   text: CardText
@@ -34,12 +36,12 @@ export function ShareCard({
   const { fontFamily, lineHeightRatio } = CARD_FONTS[design.fontId]
   const scale = width / CARD_WIDTH
 
-  function getTextStyle(fontSize: number, color: string): TextStyle {
+  function getTextStyle(fontSize: number, color: string, ratio = lineHeightRatio): TextStyle {
     return {
       fontFamily,
       color,
       fontSize: fontSize * scale,
-      lineHeight: fontSize * scale * lineHeightRatio,
+      lineHeight: fontSize * scale * ratio,
     }
   }
 
@@ -65,7 +67,11 @@ export function ShareCard({
           <UserText
             key={index}
             align="center"
-            style={getTextStyle(design.fontSize, background.text)}
+            style={getTextStyle(
+              design.fontSize,
+              background.text,
+              block.direction === "ltr" ? LATIN_LINE_HEIGHT_RATIO : lineHeightRatio
+            )}
           >
             {block.text}
           </UserText>
