@@ -1,7 +1,6 @@
-import { execFileSync } from "node:child_process"
-
 import { defineConfig, type PlaywrightTestOptions } from "@playwright/test"
 
+import { findChromium } from "./e2e/support/chromium"
 import type { PreviewOptions } from "./e2e/support/fixtures"
 
 const PREVIEW_PORT = 8083
@@ -15,13 +14,6 @@ const SCREENSHOT_VARIANTS: Record<string, Partial<PreviewOptions & PlaywrightTes
   "ar-landscape": { language: "ar", viewport: { width: PHONE.height, height: PHONE.width } },
   "ar-large-text": { language: "ar", fontScale: 2 },
   "en-large-text": { language: "en", fontScale: 2 },
-}
-
-function findChromium(): string {
-  const command = "command -v chromium || command -v chromium-browser"
-  return (
-    process.env.CHROMIUM_PATH ?? execFileSync("sh", ["-c", command], { encoding: "utf8" }).trim()
-  )
 }
 
 export default defineConfig<PreviewOptions>({

@@ -6,6 +6,7 @@ import { App } from "@/App"
 import { i18n } from "@/i18n"
 
 import { API_URL } from "./addresses"
+import { lockHiddenOverflow } from "./lockHiddenOverflow"
 import { createPreviewServices } from "./services"
 import { connectToolbar } from "./toolbar"
 
@@ -17,6 +18,7 @@ const services = createPreviewServices({
 })
 
 connectToolbar(services, { isHidden: options.get("toolbar") === "off" })
+lockHiddenOverflow()
 i18n.on("languageChanged", language => (document.documentElement.lang = language))
 
 registerRootComponent(() => <App services={services} />)
