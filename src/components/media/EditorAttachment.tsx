@@ -6,6 +6,7 @@ import { ExtractTextButton } from "@/components/ocr/ExtractTextButton"
 import { Button } from "@/components/ui/Button"
 import { IconButton } from "@/components/ui/IconButton"
 import type { MediaKind } from "@/lib/media/types"
+import { useViewport } from "@/theme/viewport"
 
 import { CropSheet } from "./CropSheet"
 import { MediaContent } from "./MediaContent"
@@ -23,6 +24,7 @@ interface EditorAttachmentProps {
 /** The draft's photo or recording, with the actions that change it. */
 export function EditorAttachment({ editor, kind, mediaId }: EditorAttachmentProps): ReactNode {
   const { t } = useTranslation()
+  const { hasLargeText } = useViewport()
   const media = useMedia(mediaId)
   const file = useMediaFile(mediaId, media)
   const isPhoto = kind === "image"
@@ -59,7 +61,7 @@ export function EditorAttachment({ editor, kind, mediaId }: EditorAttachmentProp
         <IconButton
           icon="trash-2"
           label={t(`media.remove.${kind}`)}
-          className="rounded-control bg-fill px-4"
+          className={`rounded-control bg-fill px-4 ${hasLargeText ? "grow" : ""}`}
           onPress={editor.removeMedia}
         />
       </View>

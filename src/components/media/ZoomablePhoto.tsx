@@ -47,7 +47,7 @@ export function ZoomablePhoto({ uri }: { uri: string }): ReactNode {
         />
       </ResumableZoom>
       <View
-        className="absolute flex-row gap-1 self-center rounded-card border border-white/20 bg-black/70 p-1"
+        className="absolute flex-row gap-1 self-center rounded-card border border-white/20 bg-black/85 p-1"
         style={{ bottom: bottomInset + 12 }}
       >
         <IconButton
