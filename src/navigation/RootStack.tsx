@@ -23,7 +23,13 @@ const Stack = createNativeStackNavigator<RootRoutes>()
 // No screen uses a native modal presentation: it would cover the sheets and toasts.
 export function RootStack(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        // From iOS 26 a swipe anywhere goes back, which would take over sliders and a zoomed photo.
+        fullScreenGestureEnabled: false,
+      }}
+    >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Note" component={NoteScreen} />
       <Stack.Screen

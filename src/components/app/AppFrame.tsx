@@ -50,7 +50,11 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
   return (
     <LayoutDirection rtl={direction === "rtl"}>
       <StatusBar style={theme === "dark" ? "light" : "dark"} />
-      <View className="flex-1 bg-canvas" onLayout={event => setSize(event.nativeEvent.layout)}>
+      <View
+        // Yoga ignores the direction of `LayoutDirection`'s own view, which is `display: contents`.
+        className={`flex-1 bg-canvas ${direction === "rtl" ? "[direction:rtl]" : "[direction:ltr]"}`}
+        onLayout={event => setSize(event.nativeEvent.layout)}
+      >
         <ViewportContext value={createViewport(size.width, size.height, fontScale)}>
           {isReady && children}
         </ViewportContext>

@@ -56,16 +56,18 @@ export function CardDesigner({ text }: { text: CardText }): ReactNode {
         >
           <CardPreview text={text} design={design} />
         </View>
-        <ScrollContent>
-          {text.isTruncated && (
-            <Banner
-              icon="scissors"
-              hue="amber"
-              message={t("share.truncated", { limit: MAX_CARD_LENGTH })}
-            />
-          )}
-          <DesignControls hasSource={text.sourceLine !== ""} />
-        </ScrollContent>
+        <View className="flex-1">
+          <ScrollContent>
+            {text.isTruncated && (
+              <Banner
+                icon="scissors"
+                hue="amber"
+                message={t("share.truncated", { limit: MAX_CARD_LENGTH })}
+              />
+            )}
+            <DesignControls hasSource={text.sourceLine !== ""} />
+          </ScrollContent>
+        </View>
       </View>
     </>
   )

@@ -57,6 +57,8 @@ export function Button({
       label={label}
       aria-busy={isBusy}
       disabled={disabled}
+      // Otherwise Android dims each layer separately, and the edge shows through the face.
+      needsOffscreenAlphaCompositing={isRaised && disabled}
       className={mergeClassNames(isRaised && "pb-1 active:opacity-100", className)}
       onPress={() => {
         if (isBusy) return

@@ -38,7 +38,8 @@ export function Input({
       selectionHandleColor={useColor("teal-solid")}
       cursorColor={useColor("teal-text")}
       textAlignVertical={props.multiline ? "top" : "center"}
-      className={mergeClassNames("min-h-11 min-w-0 p-0 text-foreground outline-0", className)}
+      // `p-0` compiles to four edge paddings, which in Yoga override a later `px-` or `py-` class.
+      className={mergeClassNames("min-h-11 min-w-0 px-0 py-0 text-foreground outline-0", className)}
       style={[
         font,
         // iOS misplaces the text of a single-line input that has a line height.

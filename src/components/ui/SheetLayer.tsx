@@ -95,7 +95,7 @@ export function SheetLayer({ entry, isTop }: { entry: SheetEntry; isTop: boolean
       <View
         className="flex-1 self-center"
         style={{
-          width: Math.min(width, MAX_WIDTH),
+          width: Math.min(width - 2 * Math.max(insets.left, insets.right), MAX_WIDTH),
           marginTop: insets.top + 12,
           marginBottom: keyboardHeight,
           pointerEvents: "box-none",
