@@ -174,7 +174,7 @@ describe("source picker", () => {
   test("one press creates and chooses the typed source", async () => {
     await openPicker()
 
-    await fill("Search, or type a new name", " Umdah ")
+    await fill("Search or add", " Umdah ")
     await press("Add 'Umdah'")
     await screen.findByRole("button", { name: "Source, Umdah" })
 
@@ -185,7 +185,7 @@ describe("source picker", () => {
     await addSource("الألفية")
     await openPicker()
 
-    await fill("Search, or type a new name", "الالفيه")
+    await fill("Search or add", "الالفيه")
 
     expect(await screen.findByRole("radio", { name: "الألفية" })).toBeOnTheScreen()
     expect(screen.queryByText(/^Add '/)).toBeNull()
@@ -205,7 +205,7 @@ describe("source picker", () => {
   test("labels every control", async () => {
     await addSource("Umdah")
     await openPicker()
-    await fill("Search, or type a new name", "Um")
+    await fill("Search or add", "Um")
     await screen.findByText("Add 'Um'")
 
     expect(findUnlabelledControls()).toEqual([])

@@ -19,7 +19,7 @@ interface ChipButtonProps extends Omit<TouchableProps, "children"> {
 export function ChipButton({ text, hue, icon, ...props }: ChipButtonProps): ReactNode {
   const color = hue ? (`${hue}-text` as const) : "foreground"
   return (
-    <Touchable className="max-w-full shrink justify-center" {...props}>
+    <Touchable className="max-w-full shrink justify-center py-1" {...props}>
       <View
         className={`min-h-9 flex-row items-center gap-1.5 rounded-tile px-3 ${hue ? `bg-${hue}-tint` : "bg-card"}`}
       >

@@ -24,7 +24,7 @@ export const sources: ArabicCatalogue<typeof english> = {
   isbn: "ردمك ISBN (اختياري)",
   saved: "حُفظ المصدر",
   picker: {
-    search: "ابحث، أو اكتب اسمًا جديدًا",
+    search: "ابحث أو أضف",
     addTyped: "أضف «{{name}}»",
     addWithDetails: "مع النوع أو المؤلف أو الباركود",
     clear: "بلا مصدر",

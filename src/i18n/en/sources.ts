@@ -21,7 +21,7 @@ export const sources = {
   isbn: "ISBN (optional)",
   saved: "Source saved",
   picker: {
-    search: "Search, or type a new name",
+    search: "Search or add",
     addTyped: "Add '{{name}}'",
     addWithDetails: "With a kind, an author or a barcode",
     clear: "No source",
