@@ -74,9 +74,10 @@ export function analyzeLayout(image: LabelledImage): Layout<TextLine[]> {
 
 async function samplePage(image: LabelledImage, recognizeLine: LineRecognizer): Promise<Page> {
   const layout = analyzeLayout(image)
+  // Length is counted in components: the edge of a desk has more ink than a line of text.
   const longestLines = listBlocks(layout, true)
     .flat()
-    .sort((a, b) => getInkArea(b.components) - getInkArea(a.components))
+    .sort((a, b) => b.components.length - a.components.length)
     .slice(0, SAMPLE_LINE_COUNT)
   const readings = await Promise.all(
     longestLines.map(line => readLine(cropLine(image, line), "ara", recognizeLine))

@@ -59,6 +59,17 @@ test.each([
   expect(await recognize(await renderPage(text))).toBe(text)
 })
 
+test("one line between two corners of the desk is read", async () => {
+  const text = "العلم صيد والكتابة قيده"
+  const line = await renderPage(text)
+  const photo = mapPixels(line, (x, y, value) => {
+    const isDesk = Math.min(y, line.height - 1 - y) < 30 - x / 25
+    return isDesk ? 40 : value
+  })
+
+  expect(await recognize(photo)).toBe(text)
+})
+
 test("each paragraph becomes one line of text", async () => {
   const text = await recognize(await renderPage(`باب طلب العلم\n${ARABIC_PARAGRAPH}`))
 
