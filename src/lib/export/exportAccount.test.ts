@@ -14,6 +14,7 @@ import {
   disposeDevices,
   type TestDevice,
 } from "../../../test/support/testDevice"
+import { waitUntil } from "../../../test/support/waitUntil"
 
 const locale = createExportLocale("en")
 
@@ -157,6 +158,16 @@ test("a new export replaces the previous file", async () => {
   const { fileName } = await exportFile(device.account, "zip")
 
   expect(await listExports()).toEqual([fileName])
+})
+
+test("the next launch removes the export", async () => {
+  await createNote(device.account)
+  await exportFile(device.account, "json")
+
+  await device.restart()
+
+  await waitUntil(async () => (await listExports()).length === 0)
+  expect(await listExports()).toEqual([])
 })
 
 describe.each(["json", "zip"] as const)("an unfinished %s export", format => {
