@@ -2,7 +2,7 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import { usePagedQuery } from "@/components/app/useAccountQuery"
-import { getSourceIcon } from "@/components/sources/sourceIcons"
+import { getSourceHue, getSourceIcon } from "@/components/sources/sourceIcons"
 import { IconTile } from "@/components/ui/IconTile"
 import { useDirection } from "@/i18n/language"
 import { listSourceGroups, type SourceGroup } from "@/lib/browse/sourceGroups"
@@ -12,7 +12,7 @@ import { GroupRow } from "./GroupRow"
 
 function SourceRow({ source, noteCount }: SourceGroup): ReactNode {
   const { t } = useTranslation()
-  const hue = source ? "teal" : undefined
+  const hue = getSourceHue(source?.kind ?? null)
   return (
     <GroupRow
       group={{ kind: "source", value: source?.id ?? null }}

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next"
 
 import { useAccountQuery } from "@/components/app/useAccountQuery"
 import { useTaxonomy } from "@/components/sciences/useTaxonomy"
-import { getSourceIcon } from "@/components/sources/sourceIcons"
+import { getSourceHue, getSourceIcon } from "@/components/sources/sourceIcons"
 import type { IconName } from "@/components/ui/Icon"
 import type { NoteGroup } from "@/lib/browse/noteGroup"
 import { getSource } from "@/lib/sources/sources"
@@ -38,7 +38,7 @@ export function useGroupHeading(group: NoteGroup): GroupHeading {
       if (group.value === null) return { name: t("browse.noSource"), icon: "inbox" }
       if (!source) return {}
       const icon = getSourceIcon(source.kind)
-      return { name: source.name, parentName: source.author, icon, hue: "teal" }
+      return { name: source.name, parentName: source.author, icon, hue: getSourceHue(source.kind) }
     }
     case "specialty": {
       if (group.value === null) return { name: t("browse.unclassified"), icon: "inbox" }

@@ -52,7 +52,9 @@ export function PanelHeader({
   return (
     <>
       <SheetHandle />
-      <View className="-mt-2 w-full max-w-170 gap-2 self-center px-4 pb-2">
+      <View
+        className={`w-full max-w-170 gap-2 self-center px-4 pb-2 ${hasInlinePager ? "" : "-mt-2"}`}
+      >
         <View className="flex-row items-center gap-6">
           <Touchable
             label={`${t("noteInfo.title")}: ${t(isExpanded ? "noteInfo.collapse" : "noteInfo.expand")}`}

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { type NativeScrollEvent, View } from "react-native"
+import { View } from "react-native"
 import Animated, { useAnimatedRef } from "react-native-reanimated"
 import Sortable from "react-native-sortables"
 
@@ -14,9 +14,7 @@ import type { SeriesDetail, SeriesEntry } from "@/lib/series/queries"
 import { EntryMenu } from "./EntryMenu"
 import { EntryRow } from "./EntryRow"
 import { useEntryActions } from "./useEntryActions"
-
-/** The sortable grid does not recycle rows, so they are mounted in batches as the list scrolls. */
-const BATCH_SIZE = 20
+import { useMountedCount } from "./useMountedCount"
 
 function DropSlot(): ReactNode {
   return (
@@ -35,9 +33,14 @@ export function SeriesEntries({ series }: { series: SeriesDetail }): ReactNode {
   const navigation = useNavigation()
   const bottomInset = useBottomInset()
   const scrollRef = useAnimatedRef<Animated.ScrollView>()
-  const [mountedCount, setMountedCount] = useState(BATCH_SIZE)
-  const [filledHeight, setFilledHeight] = useState(0)
   const [draggedId, setDraggedId] = useState<string | null>(null)
+  const [droppedId, setDroppedId] = useState<string | null>(null)
+  // New rows reset the grid's order, so none are added during a drag.
+  const { mountedCount, scrollProps } = useMountedCount({
+    rowCount: entries.length,
+    anchorIndex: entries.findIndex(entry => entry.id === droppedId),
+    isPaused: draggedId !== null,
+  })
   const [menuEntry, setMenuEntry] = useState<SeriesEntry | null>(null)
   // The grid keeps a dropped order of its own, so it is remounted when that order was not saved.
   const [failureCount, setFailureCount] = useState(0)
@@ -49,22 +52,13 @@ export function SeriesEntries({ series }: { series: SeriesDetail }): ReactNode {
     navigation.navigate("Note", { noteId: entry.id, seriesId })
   }
 
-  function mountBatchNearEnd(scroll: NativeScrollEvent): void {
-    const { contentOffset, contentSize, layoutMeasurement } = scroll
-    const isNearEnd = contentOffset.y + 2 * layoutMeasurement.height > contentSize.height
-    // The height stays the same until the previous batch is laid out.
-    if (!isNearEnd || mountedCount >= entries.length || contentSize.height === filledHeight) return
-    setFilledHeight(contentSize.height)
-    setMountedCount(mountedCount + BATCH_SIZE)
-  }
-
   return (
     <>
       <Animated.ScrollView
         ref={scrollRef}
         scrollEventThrottle={16}
         contentContainerStyle={{ paddingBottom: bottomInset + FLOATING_ACTION_CLEARANCE }}
-        onScroll={event => mountBatchNearEnd(event.nativeEvent)}
+        {...scrollProps}
       >
         <View className="w-full max-w-170 self-center px-4">
           <Text role="heading" variant="screenTitle">
@@ -104,8 +98,9 @@ export function SeriesEntries({ series }: { series: SeriesDetail }): ReactNode {
               setDraggedId(key)
             }}
             onOrderChange={playSelectionHaptic}
-            onDragEnd={({ data, fromIndex, toIndex }) => {
+            onDragEnd={({ key, data, fromIndex, toIndex }) => {
               setDraggedId(null)
+              setDroppedId(key)
               if (toIndex !== fromIndex) moveEntry({ entry: data[toIndex]!, toIndex })
             }}
           />
