@@ -89,6 +89,24 @@ describe("sources", () => {
       { name: "replacement", noteCount: 20 },
     ])
   })
+
+  test("a source that comes back while its delete is unanswered does not block its note", async () => {
+    const { phone, tablet, sourceId } = await createSharedSource()
+    const noteId = await createNote(phone.account, { sourceId })
+    const stopLosingDeletes = phone.network.intercept("DELETE /sources", loseRequest)
+    await deleteSource(phone.account, sourceId, null)
+    await phone.sync()
+    await editOffline(
+      [phone],
+      () => saveBook(phone, sourceId, "imported"),
+      () => editNote(phone.account, noteId, { sourceId })
+    )
+
+    stopLosingDeletes()
+    await syncInOrder(phone, tablet)
+
+    expect(await listSources(tablet.account)).toMatchObject([{ name: "imported", noteCount: 1 }])
+  })
 })
 
 describe("sciences", () => {

@@ -42,7 +42,10 @@ export interface Rejection {
 /** Uploads run apart from the other mutations, so that long ones never delay those. */
 export type LaneName = "uploads" | "records"
 
-/** Marks the next `limit` mutations of `lane` that wait for nothing as sent, and returns them. */
+/**
+ * Marks the next `limit` mutations of `lane` that wait for nothing as sent, and returns them.
+ * A retry ignores its dependencies: their later mutations may be waiting for it.
+ */
 export async function claimMutations(
   transaction: SqlExecutor,
   lane: LaneName,
@@ -54,10 +57,10 @@ export async function claimMutations(
        SELECT sequence FROM mutations AS candidate
        WHERE kind ${lane === "uploads" ? "=" : "<>"} 'media'
          AND error_code IS NULL AND sequence NOT IN ${JSON_LIST}
-         AND NOT EXISTS (
+         AND (is_sent OR NOT EXISTS (
            SELECT 1 FROM json_each(candidate.dependency_ids)
            CROSS JOIN mutations AS dependency ON dependency.record_id = value
-           WHERE dependency.fields IS NOT NULL OR candidate.fields IS NULL)
+           WHERE dependency.fields IS NOT NULL OR candidate.fields IS NULL))
          AND NOT EXISTS (
            SELECT 1 FROM mutations AS earlier
            WHERE earlier.record_id = candidate.record_id AND earlier.kind = candidate.kind
