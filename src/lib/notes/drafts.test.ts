@@ -6,7 +6,7 @@ import {
   saveDraft,
   updateDraft,
 } from "@/lib/notes/drafts"
-import { deleteNote } from "@/lib/notes/mutations"
+import { deleteNote, restoreNote } from "@/lib/notes/mutations"
 import { getNote } from "@/lib/notes/queries"
 import { deleteSource, saveSource } from "@/lib/sources/sources"
 
@@ -107,4 +107,15 @@ test("a deleted note cannot be opened", async () => {
   await deleteNote(account, id)
 
   await expect(openDraft(account, id)).rejects.toThrow(NoteNotFoundError)
+})
+
+test("unsaved text survives the deletion of its note and Undo", async () => {
+  const { account } = await createOfflineDevice()
+  const { noteId, original } = await openDraft(account, await createNote(account))
+  await updateDraft(account, noteId, { ...original, body: "typed" })
+
+  await deleteNote(account, noteId)
+  await restoreNote(account, noteId)
+
+  expect((await openDraft(account, noteId)).content.body).toBe("typed")
 })

@@ -81,7 +81,10 @@ export async function writeNotes(
   )
 }
 
-/** Deletes `note` inside `account.commit`, after the queued mutations of `dependencyIds`. */
+/**
+ * Deletes `note` inside `account.commit`, after the queued mutations of `dependencyIds`. Its draft
+ * stays: the Note view does not show unsaved text, so the user has not chosen to discard it.
+ */
 export async function removeNote(
   account: Account,
   transaction: SqlExecutor,
@@ -91,7 +94,6 @@ export async function removeNote(
   await saveUndoRecord(transaction, "note", note.id, pickFields(note))
   await queueChanges(account, transaction, "note", [{ id: note.id, fields: null, dependencyIds }])
   await dropUnusedUploads(transaction)
-  await transaction.query("DELETE FROM drafts WHERE note_id = ?", [note.id])
 }
 
 export function deleteNote(account: Account, id: string): Promise<void> {

@@ -69,12 +69,6 @@ async function typeAndSave(context: ActionContext, noteId: string | null) {
   await saveOpenDraft(context)
 }
 
-/** Deleting a note discards its draft. */
-function recordDeletion({ device, history }: ActionContext, note: { id: string; body: string }) {
-  history.recordDeletion(note.body)
-  if (device.openDraft?.noteId === note.id) device.openDraft = null
-}
-
 export const ACTIONS = {
   createNote: context => typeAndSave(context, null),
   editNote: async context => typeAndSave(context, await pickId(context, "notes")),
@@ -85,7 +79,7 @@ export const ACTIONS = {
     const note = await pickNote(context)
     if (!note) return
     await deleteNote(context.device.account, note.id)
-    recordDeletion(context, note)
+    context.history.recordDeletion(note.body)
     context.device.deletedNote = note
   },
 
@@ -105,11 +99,8 @@ export const ACTIONS = {
     const resolution = pickItem(RESOLUTIONS, choice >> 2)!
     await resolveConflict(device.account, copy.id, resolution)
     device.deletedNote = null
-    if (resolution === "original") recordDeletion(context, copy)
-    if (resolution === "copy" && original) {
-      history.recordDeletion(original.body)
-      if (device.openDraft?.noteId === copy.id) device.openDraft = null
-    }
+    if (resolution === "original") history.recordDeletion(copy.body)
+    if (resolution === "copy" && original) history.recordDeletion(original.body)
   },
 
   async saveSource(context) {
