@@ -1,5 +1,7 @@
 import { setImmediate as yieldToEventLoop } from "node:timers/promises"
 
+import { DiskFullError } from "@/lib/media/diskFullError"
+
 import { createOfflineAccount, disposeDevices } from "../../../test/support/testDevice"
 
 const INSERT_SCIENCE = "INSERT INTO sciences (id, specialty_id, name) VALUES ('id', 'fiqh', 'name')"
@@ -20,7 +22,7 @@ test("a query never sees the rows of a concurrent transaction that rolls back", 
   expect(await rows).toEqual([])
 })
 
-test("a full disk rejects with SQLite's error, and the database stays usable", async () => {
+test("a full disk rejects with a DiskFullError, and the database stays usable", async () => {
   const { database } = await createOfflineAccount()
   await database.query("PRAGMA max_page_count = 1")
 
@@ -28,7 +30,7 @@ test("a full disk rejects with SQLite's error, and the database stays usable", a
     transaction.query("INSERT INTO sciences VALUES ('large', 'fiqh', hex(randomblob(100000)))")
   )
 
-  await expect(oversizedWrite).rejects.toThrow("database or disk is full")
+  await expect(oversizedWrite).rejects.toThrow(DiskFullError)
   await database.transaction(transaction => transaction.query(INSERT_SCIENCE))
   expect(await database.query("SELECT id FROM sciences")).toEqual([{ id: "id" }])
 })

@@ -1,5 +1,6 @@
 import { MIGRATIONS } from "@/lib/database/migrations"
 import { createSemaphore } from "@/lib/database/semaphore"
+import { DiskFullError } from "@/lib/media/diskFullError"
 import type { SqlConnection, SqliteService, SqlValue } from "@/lib/services"
 
 /** The query helpers that a `Database` and its transactions share. */
@@ -9,7 +10,10 @@ export interface SqlExecutor {
   queryOne<Row>(sql: string, parameters?: SqlValue[]): Promise<Row | null>
 }
 
-/** Runs queries and transactions one at a time, so a reader never sees uncommitted rows. */
+/**
+ * Runs queries and transactions one at a time, so a reader never sees uncommitted rows. A write
+ * to a full disk rejects with a `DiskFullError`.
+ */
 export interface Database extends SqlExecutor {
   /** `operation` must query through its argument: a call on the `Database` would deadlock. */
   transaction<Result>(operation: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>
@@ -25,6 +29,12 @@ function createExecutor(query: SqlConnection["query"]): SqlExecutor {
       return rows[0] ?? null
     },
   }
+}
+
+/** expo-sqlite gives SQLITE_FULL only as the text of its message. */
+function convertDiskFullError(error: unknown): never {
+  const isDiskFull = error instanceof Error && error.message.includes("database or disk is full")
+  throw isDiskFull ? new DiskFullError({ cause: error }) : error
 }
 
 async function runTransaction<Result>(
@@ -71,7 +81,7 @@ export async function openDatabase(sqlite: SqliteService, fileName: string): Pro
 
   function runWhileOpen<Result>(operation: () => Promise<Result>): Promise<Result> {
     if (isClosed) return Promise.reject(new Error(`Database ${fileName} is closed`))
-    return runExclusive(operation)
+    return runExclusive(operation).catch(convertDiskFullError)
   }
 
   return {

@@ -1,4 +1,4 @@
-/** A write failed because the device has no free space. `FileStore` and `FileTransfer` reject with it. */
+/** A write of `Database`, `FileStore` or `FileTransfer` failed because the device has no free space. */
 export class DiskFullError extends Error {
   override name = "DiskFullError"
 
