@@ -39,7 +39,8 @@ export function NoteEditor({ draft, capture }: NoteEditorProps): ReactNode {
   const { isWide } = useViewport()
   const { form, hasChanges, draftError } = useNoteForm(draft)
   const mediaEditor = useMediaEditor(form, draft.noteId, capture)
-  const guard = useLeaveGuard(hasChanges)
+  const { isPreparingPhoto } = mediaEditor
+  const guard = useLeaveGuard(hasChanges || isPreparingPhoto)
   const discarding = useAccountMutation(discardDraft, { onSuccess: guard.leave })
   const saving = useAccountMutation(
     (account, content: NoteContent) => saveDraft(account, draft.noteId, content),
@@ -63,7 +64,7 @@ export function NoteEditor({ draft, capture }: NoteEditorProps): ReactNode {
           size="compact"
           label={t("common.save")}
           className="me-2.5"
-          disabled={mediaEditor.isPreparingPhoto}
+          disabled={isPreparingPhoto}
           onPress={saveNote}
         />
       </StackHeader>
@@ -88,7 +89,11 @@ export function NoteEditor({ draft, capture }: NoteEditorProps): ReactNode {
         <ConfirmSheet
           title={t("editor.leaveTitle")}
           message={t("editor.leaveMessage")}
-          confirm={{ label: t("editor.saveAndClose"), onPress: saveNote }}
+          confirm={{
+            label: t("editor.saveAndClose"),
+            disabled: isPreparingPhoto,
+            onPress: saveNote,
+          }}
           alternative={{
             label: t("editor.discard"),
             hue: "red",

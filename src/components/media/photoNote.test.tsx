@@ -70,6 +70,17 @@ describe("editor", () => {
     expect(await saveNote(device)).toMatchObject({ type: "image" })
   })
 
+  test("closing asks first while the photo is being prepared", async () => {
+    await renderMediaApp()
+    jest.spyOn(files, "moveIn").mockReturnValueOnce(new Promise(() => {}))
+    await press("Photo")
+    await screen.findByText(/^Preparing/)
+
+    await press("Close")
+
+    expect(await screen.findByRole("button", { name: "Save and close" })).toBeDisabled()
+  })
+
   test("a screen reader can crop one edge", async () => {
     const { device } = await openEditorWithPhoto()
     await press("Crop")
