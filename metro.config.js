@@ -2,7 +2,7 @@ const path = require("node:path")
 const { getSentryExpoConfig } = require("@sentry/react-native/metro")
 const { withUniwindConfig } = require("uniwind/metro")
 
-const config = getSentryExpoConfig(__dirname)
+const config = getSentryExpoConfig(__dirname, { includeWebReplay: false })
 config.resolver.blockList.push(new RegExp(`^${path.join(__dirname, "(server|\\.data)")}/`))
 
 module.exports = withUniwindConfig(config, {

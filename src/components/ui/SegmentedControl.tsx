@@ -13,7 +13,7 @@ interface SegmentedControlProps<Value> {
   label: string
   segments: { value: Value; label: string; icon: IconName }[]
   value: Value
-  onChange(value: Value): void
+  onChange: (value: NoInfer<Value>) => void
 }
 
 export function SegmentedControl<Value extends string>({
