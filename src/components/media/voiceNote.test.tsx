@@ -9,7 +9,9 @@ import type { TestDevice } from "../../../test/support/testDevice"
 
 /** Moves the clock forward, which the recorder mock counts as recorded time. */
 function skipSeconds(seconds: number) {
-  const getTime = jest.isMockFunction(Date.now) ? Date.now.getMockImplementation()! : Date.now
+  const getTime = jest.isMockFunction(Date.now)
+    ? jest.mocked(Date.now).getMockImplementation()!
+    : Date.now
   jest.spyOn(Date, "now").mockImplementation(() => getTime() + seconds * 1000)
 }
 
@@ -76,7 +78,7 @@ describe("recorder", () => {
 
     expect(await screen.findByText(/stopped at the 30-minute limit/)).toBeOnTheScreen()
     expect(
-      await screen.findByRole("slider", { value: { text: "0:00 of 30:00" } })
+      await screen.findByRole("adjustable", { value: { text: "0:00 of 30:00" } })
     ).toBeOnTheScreen()
   })
 
@@ -138,7 +140,9 @@ describe("Recording regression: the process ends while recording", () => {
     await relaunch(device)
     await press("Open the draft")
 
-    expect(await screen.findByRole("slider", { value: { text: /of 1:3\d$/ } })).toBeOnTheScreen()
+    expect(
+      await screen.findByRole("adjustable", { value: { text: /of 1:3\d$/ } })
+    ).toBeOnTheScreen()
     expect(screen.getByLabelText("Title")).toHaveDisplayValue("Third lesson")
   })
 
@@ -159,9 +163,9 @@ describe("player", () => {
     const { player } = await openRecordedNote()
 
     await press("Forward 10 seconds")
-    await screen.findByRole("slider", { value: { text: /^0:10/ } })
+    await screen.findByRole("adjustable", { value: { text: /^0:10/ } })
     player.update({ currentTime: 4 })
-    await screen.findByRole("slider", { value: { text: /^0:04/ } })
+    await screen.findByRole("adjustable", { value: { text: /^0:04/ } })
     await press("Back 10 seconds")
 
     expect(player.status.currentTime).toBe(0)
@@ -171,7 +175,7 @@ describe("player", () => {
     const { player } = await openRecordedNote()
 
     await fireEvent(
-      screen.getByRole("slider", { name: "Playback position" }),
+      screen.getByRole("adjustable", { name: "Playback position" }),
       "accessibilityAction",
       {
         nativeEvent: { actionName: "increment" },
@@ -196,7 +200,7 @@ describe("player", () => {
   test("starts again after the end", async () => {
     const { player } = await openRecordedNote()
     player.update({ currentTime: 600 })
-    await screen.findByRole("slider", { value: { now: 100 } })
+    await screen.findByRole("adjustable", { value: { now: 100 } })
 
     await press("Play")
 
