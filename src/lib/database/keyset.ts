@@ -11,11 +11,15 @@ export function parseCursor<Key extends SqlValue[]>(cursor: string | null, first
   return cursor === null ? firstKey : JSON.parse(cursor)
 }
 
-/** The page of `rows`, which were selected with `PAGE_LIMIT` in the order of `getKey`. */
-export function createPage<Row>(rows: Row[], getKey: (row: Row) => SqlValue[]): Page<Row> {
-  const items = rows.slice(0, PAGE_SIZE)
+/** The page of `rows`: up to `pageSize` + 1 of them, selected in the order of `getKey`. */
+export function createPage<Row>(
+  rows: Row[],
+  getKey: (row: Row) => SqlValue[],
+  pageSize = PAGE_SIZE
+): Page<Row> {
+  const items = rows.slice(0, pageSize)
   return {
     items,
-    nextCursor: rows.length > PAGE_SIZE ? JSON.stringify(getKey(items.at(-1)!)) : null,
+    nextCursor: rows.length > pageSize ? JSON.stringify(getKey(items.at(-1)!)) : null,
   }
 }

@@ -1,11 +1,16 @@
 import type { Account } from "@/lib/account/account"
+import { createPage, PAGE_SIZE } from "@/lib/database/keyset"
 import { buildNoteFilter, type SqlFragment } from "@/lib/notes/filter"
 import { getNotesByColumn } from "@/lib/notes/noteRows"
 import type { Note, NoteFilter, Page } from "@/lib/notes/types"
 
-export { buildNoteFilter }
+/** A note's position in date order. */
+export interface NoteKey {
+  createdAt: string
+  rowId: number
+}
 
-const DEFAULT_PAGE_SIZE = 30
+export const NEWEST_FIRST = "ORDER BY createdAt DESC, rowId DESC"
 
 export interface ListNotesOptions {
   filter?: NoteFilter
@@ -63,24 +68,39 @@ export function selectKeys(filter: NoteFilter = {}): SqlFragment {
   }
 }
 
+/** `selectKeys` for the notes that are older than `cursor`. */
+export function selectKeysAfter(filter: NoteFilter, cursor: string | null): SqlFragment {
+  const keys = selectKeys(filter)
+  if (cursor === null) return keys
+  const [createdAt, rowId]: [string, number] = JSON.parse(cursor)
+  return {
+    sql: `SELECT createdAt, rowId FROM (${keys.sql}) WHERE (createdAt, rowId) < (?, ?)`,
+    parameters: [...keys.parameters, createdAt, rowId],
+  }
+}
+
+/** Reads the notes of `keys`, which has one key more than `pageSize` when another page follows. */
+export async function readNotePage(
+  account: Account,
+  keys: NoteKey[],
+  pageSize?: number
+): Promise<Page<Note>> {
+  const { items, nextCursor } = createPage(keys, key => [key.createdAt, key.rowId], pageSize)
+  const rowIds = items.map(key => key.rowId)
+  return { items: await getNotesByRowIds(account, rowIds), nextCursor }
+}
+
 /** Newest `createdAt` first. */
 export async function listNotes(
   account: Account,
-  { filter, cursor, limit = DEFAULT_PAGE_SIZE }: ListNotesOptions = {}
+  { filter = {}, cursor = null, limit = PAGE_SIZE }: ListNotesOptions = {}
 ): Promise<Page<Note>> {
-  const { sql, parameters } = selectKeys(filter)
-  const cursorKey: [createdAt: string, rowId: number] | [] = cursor ? JSON.parse(cursor) : []
-  const keys = await account.database.query<{ createdAt: string; rowId: number }>(
-    `SELECT createdAt, rowId FROM (${sql}) ${cursor ? "WHERE (createdAt, rowId) < (?, ?)" : ""}
-     ORDER BY createdAt DESC, rowId DESC LIMIT ?`,
-    [...parameters, ...cursorKey, limit + 1]
-  )
-  const rowIds = keys.slice(0, limit).map(key => key.rowId)
-  const lastKey = keys.length > limit ? keys[limit - 1] : undefined
-  return {
-    items: await getNotesByRowIds(account, rowIds),
-    nextCursor: lastKey ? JSON.stringify([lastKey.createdAt, lastKey.rowId]) : null,
-  }
+  const { sql, parameters } = selectKeysAfter(filter, cursor)
+  const keys = await account.database.query<NoteKey>(`${sql} ${NEWEST_FIRST} LIMIT ?`, [
+    ...parameters,
+    limit + 1,
+  ])
+  return readNotePage(account, keys, limit)
 }
 
 export async function countNotes(account: Account, filter?: NoteFilter): Promise<number> {

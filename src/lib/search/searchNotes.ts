@@ -1,7 +1,15 @@
 import type { Account } from "@/lib/account/account"
-import { createPage, PAGE_LIMIT, PAGE_SIZE } from "@/lib/database/keyset"
+import { PAGE_LIMIT, PAGE_SIZE } from "@/lib/database/keyset"
 import { buildNoteFilter, type SqlFragment } from "@/lib/notes/filter"
-import { countNotes, getNotesByRowIds, listNotes, selectKeys } from "@/lib/notes/queries"
+import {
+  countNotes,
+  listNotes,
+  NEWEST_FIRST,
+  type NoteKey,
+  readNotePage,
+  selectKeys,
+  selectKeysAfter,
+} from "@/lib/notes/queries"
 import type { Note, NoteFilter, Page } from "@/lib/notes/types"
 import { createMatchExpression, parseQuery, type SearchTerm } from "@/lib/search/terms"
 
@@ -10,15 +18,8 @@ export interface SearchCriteria {
   filter: NoteFilter
 }
 
-interface NoteKey {
-  createdAt: string
-  rowId: number
-}
-
 /** The number of notes, from the cursor on, that are searched before the whole account is. */
 export const WINDOW_SIZE = 2000
-
-const NEWEST_FIRST = "ORDER BY createdAt DESC, rowId DESC"
 
 /** Selects the row ids that satisfy `condition` and contain all of `terms`, which is not empty. */
 function selectMatches(terms: SearchTerm[], condition = "true"): SqlFragment {
@@ -32,16 +33,6 @@ function selectMatches(terms: SearchTerm[], condition = "true"): SqlFragment {
   return {
     sql: `${selects.join(" INTERSECT ")} ${mergeClause}`,
     parameters: indexes.map(index => createMatchExpression(index.terms)),
-  }
-}
-
-function selectKeysAfter(filter: NoteFilter, cursor: string | null): SqlFragment {
-  const keys = selectKeys(filter)
-  if (cursor === null) return keys
-  const [createdAt, rowId]: [string, number] = JSON.parse(cursor)
-  return {
-    sql: `SELECT createdAt, rowId FROM (${keys.sql}) WHERE (createdAt, rowId) < (?, ?)`,
-    parameters: [...keys.parameters, createdAt, rowId],
   }
 }
 
@@ -87,9 +78,7 @@ export async function searchNotes(
   if (keys.length <= PAGE_SIZE) {
     keys = await queryPageKeys(account, selectAllMatches(candidates, terms))
   }
-  const { items, nextCursor } = createPage(keys, key => [key.createdAt, key.rowId])
-  const rowIds = items.map(key => key.rowId)
-  return { items: await getNotesByRowIds(account, rowIds), nextCursor }
+  return readNotePage(account, keys)
 }
 
 /** The number of notes in all pages of `searchNotes`. */
