@@ -13,7 +13,7 @@ const DATE_PATTERNS = {
 
 export type DateStyle = keyof typeof DATE_PATTERNS
 
-export function localizeDigits(text: string, language: Language): string {
+function localizeDigits(text: string, language: Language): string {
   return language === "ar" ? text.replace(/\d/g, digit => "٠١٢٣٤٥٦٧٨٩".charAt(Number(digit))) : text
 }
 

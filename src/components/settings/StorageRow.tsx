@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 
 import { useAccountMutation } from "@/components/app/useAccountMutation"
 import { useAccountQuery } from "@/components/app/useAccountQuery"
+import { formatFileSize } from "@/components/backup/fileSize"
 import { Button } from "@/components/ui/Button"
 import { Group } from "@/components/ui/Group"
 import { ListRow } from "@/components/ui/ListRow"
@@ -22,27 +23,25 @@ export function StorageRow(): ReactNode {
     },
   })
 
-  /** Rounded up to a tenth, so a small file does not show as nothing. */
-  function formatSize(bytes: number): string {
-    return t("settings.megabytes", { size: Math.ceil(bytes / 100_000) / 10 })
-  }
-
   return (
     <>
       <ListRow
         icon="hard-drive"
         hue="orange"
         title={t("settings.storage")}
-        value={usage && formatSize(usage.totalBytes)}
+        value={usage && formatFileSize(usage.totalBytes, t)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && usage && (
         <Sheet title={t("settings.storage")} onClose={() => setIsOpen(false)}>
           <Group>
-            <ListRow title={t("settings.storageUsed")} value={formatSize(usage.totalBytes)} />
+            <ListRow
+              title={t("settings.storageUsed")}
+              value={formatFileSize(usage.totalBytes, t)}
+            />
             <ListRow
               title={t("settings.storageEvictable")}
-              value={formatSize(usage.evictableBytes)}
+              value={formatFileSize(usage.evictableBytes, t)}
             />
           </Group>
           <Text color="muted" className="px-1">

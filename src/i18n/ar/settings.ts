@@ -20,7 +20,6 @@ export const settings: ArabicCatalogue<typeof english> = {
     en: "English",
   },
   storage: "مساحة التخزين",
-  megabytes: "{{size, number}} م.ب",
   storageUsed: "الصور والتسجيلات على هذا الجهاز",
   storageEvictable: "المرفوع منها إلى حسابك",
   storageMessage: "يمكن إزالة الملفات المرفوعة من هذا الجهاز، وتُنزَّل من جديد عند فتح فوائدها.",

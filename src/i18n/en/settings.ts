@@ -17,7 +17,6 @@ export const settings = {
     en: "English",
   },
   storage: "Storage",
-  megabytes: "{{size, number}} MB",
   storageUsed: "Photos and recordings on this device",
   storageEvictable: "Safely uploaded",
   storageMessage:

@@ -2,8 +2,6 @@ import type { Account } from "@/lib/account/account"
 import type { Preferences } from "@/lib/account/preferencesTable"
 import { queueChanges } from "@/lib/sync/queue"
 
-export type { Preferences }
-
 export const DEFAULT_PREFERENCES: Preferences = { theme: "system", textScale: 1 }
 
 export async function getPreferences(account: Account): Promise<Preferences> {

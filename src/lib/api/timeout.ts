@@ -1,7 +1,7 @@
 import { ApiError } from "@/lib/api/errors"
 import { DiskFullError } from "@/lib/media/diskFullError"
 
-export const REQUEST_TIMEOUT_MS = 15_000
+const REQUEST_TIMEOUT_MS = 15_000
 
 /**
  * Runs `request`, and aborts it when one of `signals` aborts or `REQUEST_TIMEOUT_MS` pass without

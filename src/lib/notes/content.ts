@@ -16,7 +16,7 @@ export const EMPTY_CONTENT: NoteContent = {
 }
 
 /** Copies the editable fields in a fixed order, so that equal contents serialise equally. */
-export function pickContent(note: NoteContent): NoteContent {
+function pickContent(note: NoteContent): NoteContent {
   return {
     type: note.type,
     title: note.title || null,

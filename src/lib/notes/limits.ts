@@ -7,9 +7,6 @@ export const MAX_TITLE_LENGTH = 150
 /** For a speaker, a chapter, a page reference, an author and every name. */
 export const MAX_NAME_LENGTH = 150
 
-/** The `message` of a validation issue; the interface translates it. */
-export type ValidationMessage = "too_long" | "required" | "content_required"
-
 const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g
 
 /** Counts code points, as the server does. */
@@ -18,7 +15,7 @@ export function countCharacters(text: string): number {
 }
 
 /** Removes U+0000 and replaces unpaired surrogates: neither SQLite nor PostgreSQL stores them. */
-export function toStorableText(text: string): string {
+function toStorableText(text: string): string {
   return text.replaceAll("\0", "").replace(/[\uD800-\uDFFF]/gu, "\uFFFD")
 }
 
@@ -42,7 +39,10 @@ export const nameSchema = limitLength(storableText.trim().min(1, "required"), MA
 
 const idListSchema = z.array(z.string()).transform(ids => [...new Set(ids)])
 
-/** A valid note. Its output is the form in which a note is stored. */
+/**
+ * A valid note. Its output is the form in which a note is stored. An issue's `message` is a code
+ * that the interface translates: `too_long` or `content_required`.
+ */
 export const noteSchema: z.ZodType<NoteContent, NoteContent> = z
   .object({
     type: z.enum(["text", "image", "audio"]),

@@ -5,8 +5,6 @@ import type { SeriesContent, SeriesFields } from "@/lib/series/seriesTable"
 import { queueChanges } from "@/lib/sync/queue"
 import { saveUndoRecord, takeUndoRecord } from "@/lib/sync/undo"
 
-export type { SeriesContent }
-
 async function querySeries(executor: SqlExecutor, id: string): Promise<SeriesFields | null> {
   const row = await executor.queryOne<Record<keyof SeriesFields, string>>(
     `SELECT name, note_ids AS noteIds, created_at AS createdAt, updated_at AS updatedAt
