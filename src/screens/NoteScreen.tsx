@@ -62,7 +62,7 @@ export function NoteScreen({ route, navigation }: RootScreenProps<"Note">): Reac
         <StackHeader>
           <NoteActions note={view.note} />
         </StackHeader>
-        <ScrollContent key={view.note.id}>
+        <ScrollContent key={view.note.id} tabIndex={0}>
           <NoteArticle note={view.note} />
         </ScrollContent>
       </InfoPanel>

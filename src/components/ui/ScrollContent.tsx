@@ -11,6 +11,8 @@ interface ScrollContentProps {
   className?: string
   /** The space kept between the focused field and the keyboard. */
   keyboardOffset?: number
+  /** 0 lets a hardware keyboard scroll content that may have no control in it. */
+  tabIndex?: 0
 }
 
 /** A screen's scrolling column, at reading width, clear of the keyboard and the home bar. */
@@ -18,11 +20,13 @@ export function ScrollContent({
   children,
   className,
   keyboardOffset = 96,
+  tabIndex,
 }: ScrollContentProps): ReactNode {
   const bottomInset = useBottomInset()
   return (
     <KeyboardAwareScrollView
       bottomOffset={keyboardOffset}
+      tabIndex={tabIndex}
       keyboardShouldPersistTaps="handled"
       style={{ flex: 1 }}
       contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}
