@@ -24,7 +24,7 @@ test("stores the chosen theme in the account", async () => {
 test("a screen reader swipe enlarges the sample text", async () => {
   await openSettings(await createOfflineDevice())
 
-  await fireEvent(screen.getByRole("slider", { name: "Text size" }), "accessibilityAction", {
+  await fireEvent(screen.getByRole("adjustable", { name: "Text size" }), "accessibilityAction", {
     nativeEvent: { actionName: "increment" },
   })
 

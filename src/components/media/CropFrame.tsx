@@ -60,7 +60,7 @@ function CropHandle({
       {edge ? (
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label={t(`media.crop.edges.${edge}`)}
           aria-valuemin={0}
           aria-valuemax={100}

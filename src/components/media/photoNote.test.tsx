@@ -86,7 +86,7 @@ describe("editor", () => {
     await press("Crop")
 
     await fireEvent(
-      await screen.findByRole("slider", { name: "Top edge" }),
+      await screen.findByRole("adjustable", { name: "Top edge" }),
       "accessibilityAction",
       {
         nativeEvent: { actionName: "increment" },

@@ -36,7 +36,8 @@ export function Slider({
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives `role="slider"` no adjustable trait.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={valueText}
       aria-valuemin={0}
