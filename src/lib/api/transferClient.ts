@@ -14,12 +14,18 @@ export interface TransferOptions {
   onProgress?: TransferRequest["onProgress"]
 }
 
-/** File transfers with the account's headers. They time out after 15 s without progress. */
+/** File transfers with the account's headers. They time out when progress stops. */
 export interface TransferClient {
   /** Resolves with the response's JSON. */
   upload(options: TransferOptions & Pick<UploadRequest, "mimeType" | "fields">): Promise<unknown>
   download(options: TransferOptions): Promise<void>
 }
+
+/**
+ * An upload's progress counts the bytes in the socket's buffer, which can hold a whole photo and
+ * drains silently on a slow link. The phones' HTTP clients give up after the same time.
+ */
+const UPLOAD_RESPONSE_TIMEOUT_MS = 60_000
 
 /** A failed download has no body to take the code from. */
 const DOWNLOAD_ERROR_CODES: Record<number, ApiErrorCode> = {
@@ -48,7 +54,7 @@ export function createTransferClient(apiOptions: ApiOptions): TransferClient {
           signal: transferSignal,
           onProgress(transferredBytes, totalBytes) {
             if (hasEnded) return
-            restartTimeout(timeoutMs)
+            restartTimeout(transferredBytes === totalBytes ? UPLOAD_RESPONSE_TIMEOUT_MS : timeoutMs)
             onProgress?.(transferredBytes, totalBytes)
           },
         })

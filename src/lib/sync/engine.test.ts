@@ -57,18 +57,34 @@ test("a request times out after 15 s, and its note stays pending", async () => {
   expect(device.status).toMatchObject({ isOnline: false, pendingCount: 1, failedCount: 0 })
 })
 
-test("an upload times out 15 s after its last progress", async () => {
+/** Starts an upload that reports `sentBytes` of 2 after 10 s, and is never answered. */
+async function startStalledUpload(sentBytes: number) {
   const { device } = await createOnlineDevice(neverRespond)
   const upload = device.services.transfer.upload
   jest.spyOn(device.services.transfer, "upload").mockImplementation(request => {
-    setTimeout(() => request.onProgress(1, 2), 10_000)
+    setTimeout(() => request.onProgress(sentBytes, 2), 10_000)
     return upload(request)
   })
   const onError = jest.fn()
   const request = { endpoint: "/media", path: "file", mimeType: "image/jpeg", fields: {} }
   device.account.transfers.upload(request).catch(onError)
+  return onError
+}
+
+test("an upload times out 15 s after its last progress", async () => {
+  const onError = await startStalledUpload(1)
 
   await advanceSeconds(24)
+  expect(onError).not.toHaveBeenCalled()
+  await advanceSeconds(1)
+
+  expect(onError).toHaveBeenCalledWith(expect.objectContaining({ code: "timeout" }))
+})
+
+test("an upload whose last byte is in the socket's buffer has 60 s to be answered", async () => {
+  const onError = await startStalledUpload(2)
+
+  await advanceSeconds(69)
   expect(onError).not.toHaveBeenCalled()
   await advanceSeconds(1)
 
