@@ -72,6 +72,7 @@ export function InfoPanel({ children, ...props }: InfoPanelProps): ReactNode {
           role={isExpanded ? "dialog" : "region"}
           aria-label={t("noteInfo.title")}
           className="flex-1"
+          collapsable={false}
           onAccessibilityEscape={isExpanded ? () => snapPanel(false) : undefined}
         >
           <View
