@@ -44,7 +44,7 @@ export function ExtractTextButton({ editor, mediaId }: ExtractTextButtonProps): 
 
   return (
     <Button
-      variant="tinted"
+      variant={isConnected ? "tinted" : "neutral"}
       hue="violet"
       size="compact"
       icon={isConnected ? "scan-text" : "cloud-off"}
