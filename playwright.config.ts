@@ -50,7 +50,7 @@ export default defineConfig<PreviewOptions>({
   webServer: process.env.PREVIEW_URL
     ? undefined
     : {
-        command: `npm run preview:build && npx expo serve dev --port ${PREVIEW_PORT}`,
+        command: `npm run preview:build && npm run serve --workspace dev -- --port ${PREVIEW_PORT}`,
         port: PREVIEW_PORT,
         timeout: 600_000,
       },
