@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next"
 import { usePagedQuery } from "@/components/app/useAccountQuery"
 import { DraftBanner } from "@/components/editor/DraftBanner"
 import { CaptureRecoverySheet } from "@/components/media/CaptureRecoverySheet"
+import { useCaptureRecovery } from "@/components/media/useCaptureRecovery"
 import { NewNoteChoices } from "@/components/notes/NewNoteChoices"
 import { NoteList } from "@/components/notes/NoteList"
 import { InitialSyncProgress } from "@/components/sync/InitialSyncProgress"
@@ -25,6 +26,7 @@ export function HomeScreen(): ReactNode {
   const navigation = useNavigation()
   const notes = usePagedQuery(["notes"], (account, cursor) => listNotes(account, { cursor }))
   const isReceiving = useSyncSummary().state === "receiving"
+  const { isRecovering, recovery, dismissRecovery } = useCaptureRecovery()
   const listRef = useRef<CardListRef<Note>>(null)
   useScrollToTop(listRef)
   const isAccountEmpty = notes.data?.length === 0 && !isReceiving
@@ -35,8 +37,8 @@ export function HomeScreen(): ReactNode {
         <SyncBadge />
       </TabHeader>
       <InitialSyncProgress className="mx-4 mb-1.5" />
-      <DraftBanner />
-      <CaptureRecoverySheet />
+      {!isRecovering && <DraftBanner />}
+      {recovery && <CaptureRecoverySheet recovery={recovery} onClose={dismissRecovery} />}
       {isAccountEmpty ? (
         <EmptyState title={t("notes.emptyTitle")} message={t("notes.emptyMessage")}>
           <NewNoteChoices />

@@ -2,6 +2,8 @@ import { cleanup, fireEvent, screen, waitFor } from "@testing-library/react-nati
 import { File, Paths } from "expo-file-system"
 import { Platform } from "react-native"
 
+import { recorder } from "@/services/recorder"
+
 import { audioDevice, endProcess, startCall } from "../../../test/phone/expoAudio"
 import { getNewestNote, renderMediaApp } from "../../../test/phone/mediaApp"
 import { fill, findUnlabelledControls, press } from "../../../test/phone/renderApp"
@@ -144,6 +146,20 @@ describe("Recording regression: the process ends while recording", () => {
       await screen.findByRole("adjustable", { value: { text: /of 1:3\d$/ } })
     ).toBeOnTheScreen()
     expect(screen.getByLabelText("Title")).toHaveDisplayValue("Third lesson")
+  })
+
+  test("the draft is not offered before the recording is in it", async () => {
+    const { device } = await renderMediaApp()
+    await press("Text")
+    await fill("Title", "Third lesson")
+    await recordSeconds(5, "Record voice")
+    endProcess()
+    jest.spyOn(recorder, "joinSegments").mockReturnValue(new Promise(() => {}))
+
+    await relaunch(device)
+
+    await screen.findByText("Add your first note")
+    await expect(screen.findByText("Continue", {}, { timeout: 1000 })).rejects.toThrow()
   })
 
   test("the next launch says so when nothing is playable", async () => {
