@@ -9,7 +9,7 @@ import {
   saveCredentials,
   type Credentials,
 } from "@/lib/auth/credentials"
-import { createSemaphore } from "@/lib/database/semaphore"
+import { createSemaphore } from "@/lib/concurrency/semaphore"
 import type { DeviceServices } from "@/lib/services"
 
 export type Session =

@@ -1,5 +1,5 @@
+import { createSemaphore } from "@/lib/concurrency/semaphore"
 import { MIGRATIONS } from "@/lib/database/migrations"
-import { createSemaphore } from "@/lib/database/semaphore"
 import { DiskFullError } from "@/lib/media/diskFullError"
 import type { SqlConnection, SqliteService, SqlValue } from "@/lib/services"
 

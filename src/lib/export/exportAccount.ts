@@ -1,7 +1,7 @@
 import dayjs from "dayjs"
 
 import type { Account } from "@/lib/account/account"
-import { createSemaphore } from "@/lib/database/semaphore"
+import { createSemaphore } from "@/lib/concurrency/semaphore"
 import { writeBackup, type ExportContent, type ExportContext } from "@/lib/export/backup"
 import { getExportDirectory, removeExports } from "@/lib/export/exportDirectory"
 import { writeTextFile } from "@/lib/export/fileStreams"

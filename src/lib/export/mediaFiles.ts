@@ -1,6 +1,7 @@
 import type { Account } from "@/lib/account/account"
 import { ApiError, isConnectionError } from "@/lib/api/errors"
 import type { ProgressReporter } from "@/lib/export/progress"
+import { downloadFile } from "@/lib/media/downloadMedia"
 import { getMedia, getMediaPath, verifyLocalFile } from "@/lib/media/mediaRecords"
 import type { Media } from "@/lib/media/types"
 
@@ -29,20 +30,11 @@ export async function readMediaFiles(
 ): Promise<string[]> {
   let connectionFailureCount = 0
 
-  async function downloadFile(media: Media): Promise<boolean> {
+  async function tryDownload(media: Media): Promise<boolean> {
     if (connectionFailureCount === MAX_CONNECTION_FAILURE_COUNT) return false
-    const { files } = account.services
     try {
-      await files.remove(downloadPath)
-      await account.transfers.download({
-        endpoint: `/media/${media.id}`,
-        path: downloadPath,
-        signal,
-      })
-      // A captive portal answers 200 with a page of its own.
-      if ((await files.getSize(downloadPath)) !== media.bytes) {
-        throw new ApiError("unexpected_response", 200)
-      }
+      await account.services.files.remove(downloadPath)
+      await downloadFile(account, media, { path: downloadPath, signal })
       connectionFailureCount = 0
       return true
     } catch (error) {
@@ -54,7 +46,7 @@ export async function readMediaFiles(
 
   async function getPath(media: Media): Promise<string | null> {
     if (await verifyLocalFile(account, media)) return media.localPath
-    return (await downloadFile(media)) ? downloadPath : null
+    return (await tryDownload(media)) ? downloadPath : null
   }
 
   const references = await account.database.query<{ mediaId: string; noteId: string }>(

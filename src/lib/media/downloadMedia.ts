@@ -1,6 +1,7 @@
 import type { Account } from "@/lib/account/account"
 import { ApiError } from "@/lib/api/errors"
-import { createSemaphore } from "@/lib/database/semaphore"
+import type { TransferOptions } from "@/lib/api/transferClient"
+import { createSemaphore } from "@/lib/concurrency/semaphore"
 import { getMedia, getMediaPath, verifyLocalFile, writeLocalMedia } from "@/lib/media/mediaRecords"
 import type { Media } from "@/lib/media/types"
 import { trackTransfer } from "@/lib/sync/statusStore"
@@ -15,23 +16,30 @@ interface Download {
 const runWithLimit = createSemaphore(3)
 const downloadsByAccount = new WeakMap<Account, Map<string, Download>>()
 
-async function fetchFile(account: Account, id: string, signal: AbortSignal): Promise<Media> {
+/** Writes the server's file of `media` to `options.path`. A failure leaves no file there. */
+export async function downloadFile(
+  account: Account,
+  media: Media,
+  options: Omit<TransferOptions, "endpoint">
+): Promise<void> {
   const { files } = account.services
+  await account.transfers.download({ ...options, endpoint: `/media/${media.id}` })
+  // A captive portal answers 200 with a page of its own.
+  if ((await files.getSize(options.path)) !== media.bytes) {
+    await files.remove(options.path)
+    throw new ApiError("unexpected_response", 200)
+  }
+}
+
+async function fetchFile(account: Account, id: string, signal: AbortSignal): Promise<Media> {
   const media = await getMedia(account, id)
   if (!media) throw new ApiError("not_found", null, `Media ${id} has not been pulled`)
   if (await verifyLocalFile(account, media)) return media
 
   const path = getMediaPath(account, media)
   await trackTransfer(account.sync.status, media, onProgress =>
-    runWithLimit(() =>
-      account.transfers.download({ endpoint: `/media/${id}`, path, signal, onProgress })
-    )
+    runWithLimit(() => downloadFile(account, media, { path, signal, onProgress }))
   )
-  // A captive portal answers 200 with a page of its own.
-  if ((await files.getSize(path)) !== media.bytes) {
-    await files.remove(path)
-    throw new ApiError("unexpected_response", 200)
-  }
   await account.commit(transaction => writeLocalMedia(account, transaction, [media]))
   return { ...media, localPath: path }
 }

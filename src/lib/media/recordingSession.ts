@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla"
 
-import { createSemaphore } from "@/lib/database/semaphore"
+import { createSemaphore } from "@/lib/concurrency/semaphore"
 import { MAX_RECORDING_MS } from "@/lib/media/captureLimits"
 import { DiskFullError } from "@/lib/media/diskFullError"
 import type { Recorder } from "@/lib/media/recorder"

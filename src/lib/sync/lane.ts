@@ -1,7 +1,7 @@
 import type { Account } from "@/lib/account/account"
 import { ApiError, isConnectionError } from "@/lib/api/errors"
+import { createSemaphore } from "@/lib/concurrency/semaphore"
 import type { SqlExecutor } from "@/lib/database/database"
-import { createSemaphore } from "@/lib/database/semaphore"
 import { createBackoff } from "@/lib/sync/backoff"
 import {
   claimMutations,

@@ -1,6 +1,6 @@
 import type { Account } from "@/lib/account/account"
 import { ApiError, isConnectionError } from "@/lib/api/errors"
-import { createSemaphore } from "@/lib/database/semaphore"
+import { createSemaphore } from "@/lib/concurrency/semaphore"
 import { getBackoffDelay } from "@/lib/sync/backoff"
 import { fetchPage, getNextSyncState, storePage, type ReceivedPage } from "@/lib/sync/pullPage"
 import { saveSyncState, type SyncState } from "@/lib/sync/syncState"
