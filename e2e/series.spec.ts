@@ -68,7 +68,7 @@ test.describe("a series of 200 notes", () => {
     await expect
       .poll(async () => {
         await account.sync.syncNow()
-        return (await getStoredSeries(account, seriesId))?.noteIds.indexOf(noteIds[0]!)
+        return (await getStoredSeries(account.database, seriesId))?.noteIds.indexOf(noteIds[0]!)
       })
       .toBeGreaterThanOrEqual(14)
   })

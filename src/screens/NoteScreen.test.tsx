@@ -209,7 +209,7 @@ describe("series", () => {
     await press("Reading, 1 note", "checkbox")
 
     await screen.findByRole("checkbox", { name: "Reading, 2 notes", checked: true })
-    expect((await getStoredSeries(device.account, seriesId))?.noteIds).toEqual([
+    expect((await getStoredSeries(device.account.database, seriesId))?.noteIds).toEqual([
       "before",
       "studies",
     ])
@@ -226,7 +226,7 @@ describe("series", () => {
     await press("Reading, 2 notes", "checkbox")
 
     await screen.findByRole("checkbox", { checked: true })
-    expect((await getStoredSeries(device.account, seriesId))?.noteIds[1]).toBe("studies")
+    expect((await getStoredSeries(device.account.database, seriesId))?.noteIds[1]).toBe("studies")
   })
 
   test("starts a new series with the note", async () => {

@@ -172,7 +172,7 @@ describe("series", () => {
   }
 
   async function listSeriesBodies({ account }: TestDevice, seriesId: string) {
-    const series = await getStoredSeries(account, seriesId)
+    const series = await getStoredSeries(account.database, seriesId)
     return (await getNotes(account, series!.noteIds)).map(note => note.body)
   }
 
@@ -189,7 +189,7 @@ describe("series", () => {
 
     await syncInOrder(tablet, phone)
 
-    expect(await getStoredSeries(phone.account, seriesId)).toMatchObject({ name: "later" })
+    expect(await getStoredSeries(phone.account.database, seriesId)).toMatchObject({ name: "later" })
     expect(await listSeriesBodies(phone, seriesId)).toEqual(["2", "1", "4", "3"])
     expect(await listSeriesBodies(tablet, seriesId)).toEqual(["2", "1", "4", "3"])
   })
@@ -226,7 +226,7 @@ describe("series", () => {
     const { phone, tablet, seriesId } = await createSharedSeries()
     await deleteSeries(phone.account, seriesId)
     await syncInOrder(phone, tablet)
-    expect(await getStoredSeries(tablet.account, seriesId)).toBeNull()
+    expect(await getStoredSeries(tablet.account.database, seriesId)).toBeNull()
 
     await restoreSeries(phone.account, seriesId)
     await syncInOrder(phone, tablet)

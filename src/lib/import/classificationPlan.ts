@@ -3,6 +3,7 @@ import type { SqlExecutor } from "@/lib/database/database"
 import { clampDate, isNewer } from "@/lib/import/notePlan"
 import type { ImportedDocument } from "@/lib/import/readDocument"
 import { createScienceId } from "@/lib/sciences/sciences"
+import { getStoredSeries } from "@/lib/series/series"
 import type { Source } from "@/lib/sources/types"
 import { queueChanges, type Change } from "@/lib/sync/queue"
 import { normalizeText } from "@/lib/text/normalize"
@@ -71,15 +72,11 @@ async function planSeries(
 ): Promise<Change<"series">[]> {
   const changes: Change<"series">[] = []
   for (const { id, name, noteIds, createdAt, updatedAt } of series) {
-    const stored = await executor.queryOne<{ noteIds: string; updatedAt: string }>(
-      "SELECT note_ids AS noteIds, updated_at AS updatedAt FROM series WHERE id = ?",
-      [id]
-    )
+    const stored = await getStoredSeries(executor, id)
     if (stored && !isNewer(updatedAt, stored.updatedAt, now)) continue
-    const storedNoteIds: string[] = stored ? JSON.parse(stored.noteIds) : []
     const fields = {
       name,
-      noteIds: [...new Set([...noteIds, ...storedNoteIds])],
+      noteIds: [...new Set([...noteIds, ...(stored?.noteIds ?? [])])],
       createdAt: clampDate(createdAt, now),
       updatedAt: clampDate(updatedAt, now),
     }

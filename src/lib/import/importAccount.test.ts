@@ -187,7 +187,7 @@ test("a newer series gives the order and keeps the notes that only the account h
 
   await importFile(target, await createBackup())
 
-  expect((await getStoredSeries(target.account, seriesId))?.noteIds).toEqual([
+  expect((await getStoredSeries(target.account.database, seriesId))?.noteIds).toEqual([
     ...noteIds,
     ownNoteId,
   ])

@@ -2,6 +2,7 @@
 
 import { z } from "zod"
 
+import { MAX_WAVEFORM_LENGTH } from "@/lib/media/waveform"
 import { nameSchema, noteSchema } from "@/lib/notes/limits"
 import { sourceSchema } from "@/lib/sources/sources"
 
@@ -9,7 +10,6 @@ import { sourceSchema } from "@/lib/sources/sources"
 const MAX_TAXONOMY_ID_LENGTH = 100
 const MAX_TAXONOMY_ID_COUNT = 1000
 const MAX_DURATION_SEC = 31 * 60
-const MAX_WAVEFORM_LENGTH = 100
 
 /** Tools that rewrite JSON may drop a member whose value is `null`. */
 function allowAbsent<Schema extends z.ZodType>(schema: Schema) {

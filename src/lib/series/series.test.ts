@@ -10,7 +10,7 @@ test("a note is in a series only once", async () => {
 
   await updateSeries(account, id, ({ noteIds }) => ({ noteIds: [...noteIds, "a", "c"] }))
 
-  expect(await getStoredSeries(account, id)).toMatchObject({ noteIds: ["a", "b", "c"] })
+  expect(await getStoredSeries(account.database, id)).toMatchObject({ noteIds: ["a", "b", "c"] })
 })
 
 test("reordering leaves the notes that the screen did not show in their positions", async () => {
@@ -19,5 +19,7 @@ test("reordering leaves the notes that the screen did not show in their position
 
   await reorderSeries(account, id, ["c", "removed", "a", "b"])
 
-  expect(await getStoredSeries(account, id)).toMatchObject({ noteIds: ["c", "hidden", "a", "b"] })
+  expect(await getStoredSeries(account.database, id)).toMatchObject({
+    noteIds: ["c", "hidden", "a", "b"],
+  })
 })

@@ -5,18 +5,17 @@ import type { SeriesContent, SeriesFields } from "@/lib/series/seriesTable"
 import { queueChanges } from "@/lib/sync/queue"
 import { saveUndoRecord, takeUndoRecord } from "@/lib/sync/undo"
 
-async function querySeries(executor: SqlExecutor, id: string): Promise<SeriesFields | null> {
+/** The series with its stored order, which includes deleted notes. */
+export async function getStoredSeries(
+  executor: SqlExecutor,
+  id: string
+): Promise<SeriesFields | null> {
   const row = await executor.queryOne<Record<keyof SeriesFields, string>>(
     `SELECT name, note_ids AS noteIds, created_at AS createdAt, updated_at AS updatedAt
      FROM series WHERE id = ?`,
     [id]
   )
   return row && { ...row, noteIds: JSON.parse(row.noteIds) }
-}
-
-/** The series with its stored order, which includes deleted notes. */
-export function getStoredSeries(account: Account, id: string): Promise<SeriesFields | null> {
-  return querySeries(account.database, id)
 }
 
 function toValidContent({ name, noteIds }: SeriesContent): SeriesContent {
@@ -54,7 +53,7 @@ export function updateSeries(
   update: (content: SeriesContent) => Partial<SeriesContent>
 ): Promise<void> {
   return account.commit(async transaction => {
-    const series = await querySeries(transaction, id)
+    const series = await getStoredSeries(transaction, id)
     if (!series) return
     const content = toValidContent({ ...series, ...update(series) })
     if (content.name === series.name && content.noteIds.join() === series.noteIds.join()) return
@@ -74,7 +73,7 @@ export function reorderSeries(account: Account, id: string, orderedIds: string[]
 
 export function deleteSeries(account: Account, id: string): Promise<void> {
   return account.commit(async transaction => {
-    const series = await querySeries(transaction, id)
+    const series = await getStoredSeries(transaction, id)
     if (!series) return
     await saveUndoRecord(transaction, "series", id, series)
     await queueChanges(account, transaction, "series", [{ id, fields: null }])
@@ -85,7 +84,7 @@ export function deleteSeries(account: Account, id: string): Promise<void> {
 export function restoreSeries(account: Account, id: string): Promise<void> {
   return account.commit(async transaction => {
     const undoRecord = await takeUndoRecord(transaction, "series", id)
-    if (!undoRecord || (await querySeries(transaction, id))) return
+    if (!undoRecord || (await getStoredSeries(transaction, id))) return
     const fields = { ...undoRecord.fields, updatedAt: account.getTimestamp() }
     await queueChanges(account, transaction, "series", [{ ...undoRecord, id, fields }])
   })
