@@ -89,15 +89,6 @@ export const files: FileStore = {
     return file?.size ?? null
   },
 
-  async list(path) {
-    const directory = await getDirectory(path, false).catch(ignoreNotFound)
-    const names: string[] = []
-    for await (const entry of directory?.values() ?? []) {
-      if (entry.kind === "file") names.push(entry.name)
-    }
-    return names
-  },
-
   async moveIn(uri, path) {
     await writeFile(path, await fetchBlob(uri))
   },

@@ -46,8 +46,6 @@ export interface FileStore {
   getUri(path: string): Promise<string>
   /** The size in bytes, or `null` when the file does not exist. */
   getSize(path: string): Promise<number | null>
-  /** The names of the files in `directory`; empty when it does not exist. */
-  list(directory: string): Promise<string[]>
   /** Moves the temporary file at `uri` to `path`, creating parent directories. */
   moveIn(uri: string, path: string): Promise<void>
   /** Deletes a file or a directory tree. A missing `path` is not an error. */

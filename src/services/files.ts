@@ -33,15 +33,6 @@ export const files: FileStore = {
     return file.exists ? file.size : null
   },
 
-  async list(path) {
-    const directory = new Directory(Paths.document, path)
-    if (!directory.exists) return []
-    return directory
-      .list()
-      .filter(entry => entry instanceof File)
-      .map(file => file.name)
-  },
-
   async moveIn(uri, path) {
     const destination = getDocumentFile(path)
     await detectDiskFull(() => {

@@ -1,5 +1,5 @@
 import { existsSync } from "node:fs"
-import { mkdir, open, readdir, rename, rm, stat } from "node:fs/promises"
+import { mkdir, open, rename, rm, stat } from "node:fs/promises"
 import { dirname, join } from "node:path"
 
 import type { FileStore } from "@/lib/services"
@@ -17,8 +17,6 @@ export function createNodeFiles(documentDirectory: string): FileStore {
     getUri: async path => resolvePath(path),
     getSize: async path =>
       existsSync(resolvePath(path)) ? (await stat(resolvePath(path))).size : null,
-    list: async directory =>
-      existsSync(resolvePath(directory)) ? readdir(resolvePath(directory)) : [],
     moveIn: async (uri, path) => rename(uri, await createParent(path)),
     remove: path => rm(resolvePath(path), { recursive: true, force: true }),
 

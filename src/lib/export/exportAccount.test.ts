@@ -1,3 +1,5 @@
+import { existsSync, readdirSync } from "node:fs"
+
 import { createExportLocale } from "@/components/backup/exportLocale"
 import { exportAccount } from "@/lib/export/exportAccount"
 import { getExportDirectory } from "@/lib/export/exportDirectory"
@@ -24,8 +26,9 @@ beforeEach(async () => {
 })
 afterEach(disposeDevices)
 
-function listExports() {
-  return device.services.files.list(getExportDirectory(device.account))
+async function listExports() {
+  const directory = await device.services.files.getUri(getExportDirectory(device.account))
+  return existsSync(directory) ? readdirSync(directory) : []
 }
 
 async function createPhotosWithoutFiles(count: number) {
