@@ -1,13 +1,11 @@
 import dayjs from "dayjs"
 import { type ReactNode, useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 
 import { useAccount } from "@/components/app/accountContext"
 import { useAccountMutation } from "@/components/app/useAccountMutation"
 import { Button } from "@/components/ui/Button"
-import { IconTile } from "@/components/ui/IconTile"
-import { Text } from "@/components/ui/Text"
+import { StatusCard } from "@/components/ui/StatusCard"
 import { useAnnouncement } from "@/components/ui/useAnnouncement"
 import { useFormat } from "@/i18n/useFormat"
 
@@ -42,21 +40,18 @@ export function SyncSummaryCard(): ReactNode {
   const syncing = useAccountMutation(account => account.sync.syncNow())
   useAnnouncement(syncing.isSuccess ? label : null)
   return (
-    <View className="items-center gap-2 rounded-card bg-card p-4 pt-5">
-      <IconTile icon={icon} hue={hue} size="large" />
-      <Text role="heading" variant="title" align="center">
-        {label}
-      </Text>
-      <Text color="muted" align="center">
-        {`${t(`sync.summary.${state}`)}\n${lastSyncText}`}
-      </Text>
+    <StatusCard
+      icon={icon}
+      hue={hue}
+      title={label}
+      message={`${t(`sync.summary.${state}`)}\n${lastSyncText}`}
+    >
       <Button
         icon="refresh-cw"
         label={t("sync.syncNow")}
         isBusy={syncing.isPending}
-        className="mt-1 self-stretch"
         onPress={() => syncing.mutate()}
       />
-    </View>
+    </StatusCard>
   )
 }

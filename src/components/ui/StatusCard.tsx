@@ -9,7 +9,8 @@ import { Text } from "./Text"
 
 export interface StatusCardProps {
   icon: IconName
-  hue: Hue
+  /** Grey when omitted. */
+  hue?: Hue
   title: string
   message: string
   /** Details and actions, at the card's full width. */
