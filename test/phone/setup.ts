@@ -22,6 +22,14 @@ jest.mock("expo-font", () => ({
   isLoaded: () => true,
 }))
 
+// On Android the date picker requires these native modules at import. A dialog stays open.
+for (const name of ["DatePicker", "TimePicker", "MaterialDatePicker", "MaterialTimePicker"]) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${name}`, () => ({
+    open: () => new Promise(() => {}),
+    dismiss: async () => true,
+  }))
+}
+
 // Uniwind's styles come from Metro, which does not run here.
 jest.mock("@/theme/tokens.css", () => ({}))
 jest.mock("uniwind", () => ({
