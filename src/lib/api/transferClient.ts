@@ -9,8 +9,6 @@ export interface TransferOptions {
   /** Relative to the document directory. */
   path: string
   signal?: AbortSignal
-  /** Replaces the 15 s that may pass without progress, for an endpoint that answers slowly. */
-  timeoutMs?: number
   onProgress?: TransferRequest["onProgress"]
 }
 
@@ -23,9 +21,10 @@ export interface TransferClient {
 
 /**
  * An upload's progress counts the bytes in the socket's buffer, which can hold a whole photo and
- * drains silently on a slow link. The phones' HTTP clients give up after the same time.
+ * drains silently on a slow link. It also covers the 55 s that `POST /ocr` may take. The phones'
+ * HTTP clients give up after the same time.
  */
-const UPLOAD_RESPONSE_TIMEOUT_MS = 60_000
+export const UPLOAD_RESPONSE_TIMEOUT_MS = 60_000
 
 /** A failed download has no body to take the code from. */
 const DOWNLOAD_ERROR_CODES: Record<number, ApiErrorCode> = {
@@ -40,7 +39,7 @@ export function createTransferClient(apiOptions: ApiOptions): TransferClient {
   const { apiUrl, transfer } = apiOptions.services
 
   async function runTransfer<Result>(
-    { endpoint, path, signal, timeoutMs, onProgress }: TransferOptions,
+    { endpoint, path, signal, onProgress }: TransferOptions,
     start: (request: TransferRequest) => Promise<Result>
   ): Promise<Result> {
     // A native progress event can arrive after the transfer has ended.
@@ -54,7 +53,7 @@ export function createTransferClient(apiOptions: ApiOptions): TransferClient {
           signal: transferSignal,
           onProgress(transferredBytes, totalBytes) {
             if (hasEnded) return
-            restartTimeout(transferredBytes === totalBytes ? UPLOAD_RESPONSE_TIMEOUT_MS : timeoutMs)
+            restartTimeout(transferredBytes === totalBytes ? UPLOAD_RESPONSE_TIMEOUT_MS : undefined)
             onProgress?.(transferredBytes, totalBytes)
           },
         })

@@ -1,6 +1,8 @@
+import { UPLOAD_RESPONSE_TIMEOUT_MS } from "@/lib/api/transferClient"
+
 import { addPhoto } from "../../../test/support/mediaFactory"
 import { createOfflineDevice, disposeDevices } from "../../../test/support/testDevice"
-import { extractText, RECOGNITION_TIMEOUT_MS } from "./extractText"
+import { extractText } from "./extractText"
 
 afterEach(async () => {
   jest.useRealTimers()
@@ -22,9 +24,11 @@ async function extractWithDelay(delayMs: number) {
 }
 
 test("recognition may take longer than the stall timeout of other transfers", async () => {
-  await expect(extractWithDelay(RECOGNITION_TIMEOUT_MS - 1)).resolves.toBe("نص")
+  await expect(extractWithDelay(UPLOAD_RESPONSE_TIMEOUT_MS - 1)).resolves.toBe("نص")
 })
 
 test("a server that stays silent ends in a timeout", async () => {
-  await expect(extractWithDelay(RECOGNITION_TIMEOUT_MS)).rejects.toMatchObject({ code: "timeout" })
+  await expect(extractWithDelay(UPLOAD_RESPONSE_TIMEOUT_MS)).rejects.toMatchObject({
+    code: "timeout",
+  })
 })

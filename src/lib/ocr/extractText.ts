@@ -2,9 +2,6 @@ import type { Account } from "@/lib/account/account"
 import type { components } from "@/lib/api/schema"
 import { downloadMedia } from "@/lib/media/downloadMedia"
 
-/** The server gives up after 55 s, and the phones' HTTP clients after 60 s without a byte. */
-export const RECOGNITION_TIMEOUT_MS = 60_000
-
 interface ExtractionOptions {
   signal?: AbortSignal
   /** From 0 to 1. At 1 the server has the photo and is reading it. */
@@ -24,7 +21,6 @@ export async function extractText(
     mimeType,
     fields: {},
     signal,
-    timeoutMs: RECOGNITION_TIMEOUT_MS,
     onProgress: (sentBytes, totalBytes) => onUploadProgress?.(sentBytes / totalBytes),
   })
   return (result as components["schemas"]["OcrResult"]).text
