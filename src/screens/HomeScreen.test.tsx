@@ -29,6 +29,16 @@ test("titles an untitled note with the first 40 characters of its body", async (
   expect(await screen.findByText(`${"0123456789".repeat(4)}…`)).toBeOnTheScreen()
 })
 
+test("continues an untitled note's excerpt from the word that its title truncates", async () => {
+  const device = await createOfflineDevice()
+  const body = "Reading makes a full man, conference a ready man, and writing an exact man."
+  await createNote(device.account, { body })
+
+  await renderApp(device)
+
+  expect(await screen.findByText("ready man, and writing an exact man.")).toBeOnTheScreen()
+})
+
 test("reads a card as one item", async () => {
   const device = await createOfflineDevice()
   await createNote(device.account, {

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { NOTE_TYPE_APPEARANCE } from "@/components/notes/noteAppearance"
-import { getExcerpt, getNoteTitle } from "@/components/notes/noteTitle"
+import { getBodyAfterTitle, getExcerpt, getNoteTitle } from "@/components/notes/noteTitle"
 import { Chip } from "@/components/ui/Chip"
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
@@ -22,7 +22,7 @@ export function IndexCard({ note }: { note: Note }): ReactNode {
   const direction = useDirection()
   const { hasLargeText } = useViewport()
   const title = getNoteTitle(note, t)
-  const excerpt = note.title === null ? "" : getExcerpt(note.body)
+  const excerpt = getExcerpt(getBodyAfterTitle(note))
   const page = note.pageReference && formatPageReference(note.pageReference, direction)
   const { icon, hue } = NOTE_TYPE_APPEARANCE[note.type]
   const hasMedia = note.type !== "text"

@@ -13,7 +13,7 @@ import { useFormat } from "@/i18n/useFormat"
 import type { Note } from "@/lib/notes/types"
 
 import { NoteCardFooter } from "./NoteCardFooter"
-import { getExcerpt, getNoteTitle } from "./noteTitle"
+import { getBodyAfterTitle, getExcerpt, getNoteTitle } from "./noteTitle"
 import { SyncStateChip } from "./SyncStateChip"
 
 export interface NoteCardProps {
@@ -33,7 +33,7 @@ export function NoteCard({ note, excerpt, titleElement, onOpen }: NoteCardProps)
   const navigation = useNavigation()
   const subjects = useTaxonomy().listSubjects(note)
   const title = getNoteTitle(note, t)
-  const excerptText = excerpt?.text ?? getExcerpt(note.body)
+  const excerptText = excerpt?.text ?? getExcerpt(getBodyAfterTitle(note))
   const hasExcerpt = excerptText !== "" && excerptText !== title
   const label = [
     title,

@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next"
 
 import type { NoteContent } from "@/lib/notes/types"
-import { truncateText } from "@/lib/text/truncate"
+import { ELLIPSIS, truncateText } from "@/lib/text/truncate"
 
 const DERIVED_TITLE_LENGTH = 40
 /** More than two lines of a card hold, so a long body is never laid out in full. */
@@ -21,4 +21,14 @@ export function getNoteTitle(
     truncateText(getExcerpt(note.body), DERIVED_TITLE_LENGTH) ||
     t(`notes.untitled.${note.type}`)
   )
+}
+
+/** The part of the body that `getNoteTitle` does not show. A truncated word is repeated in full. */
+export function getBodyAfterTitle({ title, body }: Pick<NoteContent, "title" | "body">): string {
+  if (title) return body
+  const paragraph = body.trim().replace(/\s+/g, " ")
+  const derivedTitle = truncateText(paragraph, DERIVED_TITLE_LENGTH)
+  if (derivedTitle === paragraph) return ""
+  const titleEndIndex = derivedTitle.length - ELLIPSIS.length
+  return paragraph.slice(paragraph.lastIndexOf(" ", titleEndIndex) + 1)
 }

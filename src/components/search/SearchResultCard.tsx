@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { NoteCard } from "@/components/notes/NoteCard"
-import { getNoteTitle } from "@/components/notes/noteTitle"
+import { getBodyAfterTitle, getNoteTitle } from "@/components/notes/noteTitle"
 import { Icon } from "@/components/ui/Icon"
 import type { Note } from "@/lib/notes/types"
 import { findMatchRanges } from "@/lib/search/matches"
@@ -25,7 +25,7 @@ export function SearchResultCard({ note, terms, onOpen }: SearchResultCardProps)
   const { t } = useTranslation()
   const { hasLargeText } = useViewport()
   const title = getNoteTitle(note, t)
-  const snippet = createSnippet(note.body, terms)
+  const snippet = createSnippet(getBodyAfterTitle(note), terms)
   const snippetText = snippet.text === title ? "" : snippet.text
   const matchingFields = (["speaker", "chapter"] as const)
     .map(field => ({ field, text: note[field] ?? "" }))
