@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 import type { NoteGroup } from "@/lib/browse/noteGroup"
 import type { MediaKind } from "@/lib/media/types"
 import type { Extraction } from "@/lib/ocr/extraction"
+import type { Classification } from "@/lib/suggestions/recentClassifications"
 
 export type SignInRoutes = {
   SignIn: undefined
@@ -23,8 +24,16 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined
   /** `seriesId` is the series that is being read, for a note that is in several. */
   Note: { noteId: string; seriesId?: string }
-  /** Without `noteId` it opens a new note. `capture` opens the camera or the recorder at once. */
-  NoteEditor: { noteId?: string; capture?: MediaKind; extraction?: Extraction }
+  /**
+   * Without `noteId` it opens a new note that has `classification`.
+   * `capture` opens the camera or the recorder at once.
+   */
+  NoteEditor: {
+    noteId?: string
+    classification?: Partial<Classification>
+    capture?: MediaKind
+    extraction?: Extraction
+  }
   /** Returns its result as the `extraction` parameter of the editor route with `editorKey`. */
   ExtractText: { mediaId: string; editorKey: string; hasBody: boolean }
   PhotoViewer: { mediaId: string }

@@ -1,10 +1,13 @@
 import { screen } from "@testing-library/react-native"
 
+import type { Account } from "@/lib/account/account"
 import { deleteNote } from "@/lib/notes/mutations"
+import { listNotes } from "@/lib/notes/queries"
 import { saveSource } from "@/lib/sources/sources"
 
 import {
   changeWhileRendered,
+  fill,
   findUnlabelledControls,
   press,
   renderApp,
@@ -35,7 +38,15 @@ async function renderBrowse() {
   ])
   await renderApp(device)
   await press("Browse", "tab")
-  return { account, truthId: truthId! }
+  return { account, sourceId, truthId: truthId! }
+}
+
+async function saveNewNote(account: Account) {
+  await screen.findByLabelText("Note text")
+  await fill("Note text", "Added")
+  await press("Save")
+  await screen.findByRole("button", { name: /^Added/ })
+  return (await listNotes(account, {})).items.find(note => note.body === "Added")
 }
 
 test("invites a note when there is nothing to browse", async () => {
@@ -69,6 +80,49 @@ test.each([
   await press(group)
 
   expect(await screen.findByRole("button", { name: expectedNote })).toBeOnTheScreen()
+})
+
+test("a note started in a source's index has that source", async () => {
+  const { account, sourceId } = await renderBrowse()
+  await press(/^Essays/)
+
+  await press("New note")
+
+  expect(await saveNewNote(account)).toMatchObject({ sourceId, chapter: null })
+})
+
+test("a note started in a science's list has that science and its specialty", async () => {
+  const { account } = await renderBrowse()
+  await press("Science", "radio")
+  await press(/Rhetoric.*, 1 note$/i)
+
+  await press("New note")
+
+  expect(await saveNewNote(account)).toMatchObject({
+    specialtyIds: ["arabic"],
+    scienceIds: ["arabic.rhetoric"],
+  })
+})
+
+test("a note started in a source's index can continue the previous note's chapter", async () => {
+  const { account, sourceId } = await renderBrowse()
+  await press(/^Essays/)
+  await press("New note")
+
+  await press(/^Same as the previous note/)
+
+  expect(await saveNewNote(account)).toMatchObject({ sourceId, chapter: "Learning" })
+})
+
+test("closing an unedited note that was started in a group needs no confirmation", async () => {
+  await renderBrowse()
+  await press(/^Essays/)
+  await press("New note")
+  await screen.findByLabelText("Note text")
+
+  await press("Close")
+
+  expect(await screen.findByRole("button", { name: /^Truth\. p\. 7/ })).toBeOnTheScreen()
 })
 
 test("says so when the last note leaves an open group", async () => {

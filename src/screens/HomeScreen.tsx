@@ -1,4 +1,4 @@
-import { useNavigation, useScrollToTop } from "@react-navigation/native"
+import { useScrollToTop } from "@react-navigation/native"
 import { type ReactNode, useRef } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -6,6 +6,7 @@ import { usePagedQuery } from "@/components/app/useAccountQuery"
 import { DraftBanner } from "@/components/editor/DraftBanner"
 import { CaptureRecoverySheet } from "@/components/media/CaptureRecoverySheet"
 import { useCaptureRecovery } from "@/components/media/useCaptureRecovery"
+import { NewNoteAction } from "@/components/notes/NewNoteAction"
 import { NewNoteChoices } from "@/components/notes/NewNoteChoices"
 import { NoteList } from "@/components/notes/NoteList"
 import { InitialSyncProgress } from "@/components/sync/InitialSyncProgress"
@@ -13,7 +14,6 @@ import { SyncBadge } from "@/components/sync/SyncBadge"
 import { useSyncSummary } from "@/components/sync/useSyncSummary"
 import type { CardListRef } from "@/components/ui/CardList"
 import { EmptyState } from "@/components/ui/EmptyState"
-import { FloatingAction } from "@/components/ui/FloatingAction"
 import { TabHeader } from "@/components/ui/Header"
 import { QueryView } from "@/components/ui/QueryView"
 import { Screen } from "@/components/ui/Screen"
@@ -23,7 +23,6 @@ import type { Note } from "@/lib/notes/types"
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation()
-  const navigation = useNavigation()
   const notes = usePagedQuery(["notes"], (account, cursor) => listNotes(account, { cursor }))
   const isReceiving = useSyncSummary().state === "receiving"
   const { isRecovering, recovery, dismissRecovery } = useCaptureRecovery()
@@ -54,11 +53,7 @@ export function HomeScreen(): ReactNode {
               )
             }
           </QueryView>
-          <FloatingAction
-            icon="plus"
-            label={t("notes.newNote")}
-            onPress={() => navigation.navigate("NoteEditor", {})}
-          />
+          <NewNoteAction />
         </>
       )}
     </Screen>

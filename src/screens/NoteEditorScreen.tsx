@@ -19,7 +19,7 @@ export function NoteEditorScreen({ route }: RootScreenProps<"NoteEditor">): Reac
     refetch,
   } = useQuery({
     queryKey: ["draft", route.key],
-    queryFn: () => openDraft(account, route.params.noteId ?? null),
+    queryFn: () => openDraft(account, route.params.noteId ?? null, route.params.classification),
     gcTime: 0,
   })
 

@@ -2,6 +2,7 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import { usePagedQuery } from "@/components/app/useAccountQuery"
+import { NewNoteAction } from "@/components/notes/NewNoteAction"
 import { CardList } from "@/components/ui/CardList"
 import { QueryView } from "@/components/ui/QueryView"
 import { type IndexEntry, listSourceIndex } from "@/lib/browse/sourceIndex"
@@ -23,14 +24,17 @@ export function SourceIndex({ sourceId }: { sourceId: string }): ReactNode {
     <QueryView query={entries}>
       {items =>
         items.length > 0 ? (
-          <CardList
-            items={items}
-            pages={entries}
-            header={<GroupHeader group={{ kind: "source", value: sourceId }} />}
-            getKey={entry => entry.note.id}
-            getSectionTitle={hasChapters ? getChapterTitle : undefined}
-            renderItem={entry => <IndexCard note={entry.note} />}
-          />
+          <>
+            <CardList
+              items={items}
+              pages={entries}
+              header={<GroupHeader group={{ kind: "source", value: sourceId }} />}
+              getKey={entry => entry.note.id}
+              getSectionTitle={hasChapters ? getChapterTitle : undefined}
+              renderItem={entry => <IndexCard note={entry.note} />}
+            />
+            <NewNoteAction classification={{ sourceId }} />
+          </>
         ) : (
           <EmptyGroup />
         )

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react"
+import { type ReactNode, useState } from "react"
 import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -10,25 +10,39 @@ import { playSelectionHaptic } from "@/components/ui/haptics"
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
 import { Touchable } from "@/components/ui/Touchable"
-import { type Classification, isUnclassified } from "@/lib/suggestions/recentClassifications"
+import {
+  type Classification,
+  includesClassification,
+} from "@/lib/suggestions/recentClassifications"
 import { useServices } from "@/services/context"
 
 import { useRecentClassifications } from "./useRecentClassifications"
 
 const FIELD_NAMES = ["sourceId", "speaker", "chapter", "specialtyIds", "scienceIds"] as const
 
-/** Copies the previous note's classification. It is offered only while it would replace nothing. */
+/** Copies the previous note's classification. It is offered while it would only add values. */
 export function PreviousClassificationButton({ form }: { form: NoteForm }): ReactNode {
   const { t } = useTranslation()
   const { screenReader } = useServices()
   const { listSubjects } = useTaxonomy()
   const previous = useRecentClassifications().data?.previous
   const source = useSource(previous?.sourceId ?? null)
-  const canCopy = useWatch({ control: form.control, compute: isUnclassified })
-  if (!previous || !canCopy) return null
+  const [sourceId, speaker, chapter, specialtyIds, scienceIds] = useWatch({
+    control: form.control,
+    name: FIELD_NAMES,
+  })
+  const current = { sourceId, speaker, chapter, specialtyIds, scienceIds }
+  // Clearing a copied field must not show the button again and move the focused input.
+  const [isCopied, setIsCopied] = useState(false)
+  const canCopy =
+    previous &&
+    includesClassification(previous, current) &&
+    !includesClassification(current, previous)
+  if (!canCopy || isCopied) return null
 
   function copyClassification(classification: Classification): void {
     for (const name of FIELD_NAMES) form.setValue(name, classification[name])
+    setIsCopied(true)
     playSelectionHaptic()
     screenReader.announce(t("classification.reused"))
   }

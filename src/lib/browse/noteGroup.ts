@@ -2,6 +2,8 @@ import type { Account } from "@/lib/account/account"
 import { countNotesByInitial, listNotesByInitial } from "@/lib/browse/titleGroups"
 import { countNotes, listNotes } from "@/lib/notes/queries"
 import type { Note, NoteFilter, Page } from "@/lib/notes/types"
+import type { ScienceResolver } from "@/lib/sciences/selection"
+import type { Classification } from "@/lib/suggestions/recentClassifications"
 
 /** The notes that share one classification. A `null` value selects those that lack it. */
 export type NoteGroup =
@@ -43,4 +45,28 @@ export function listGroupNotes(
 export function countGroupNotes(account: Account, group: NoteGroup): Promise<number> {
   if (group.kind === "initial") return countNotesByInitial(account, group.value)
   return countNotes(account, createFilter(group))
+}
+
+/** The values that put a note in `group`, or `null` for a group that no classification defines. */
+export function getGroupClassification(
+  group: NoteGroup,
+  getScience: ScienceResolver
+): Partial<Classification> | null {
+  switch (group.kind) {
+    case "source":
+      return group.value === null ? null : { sourceId: group.value }
+    case "specialty":
+      return group.value === null ? null : { specialtyIds: [group.value] }
+    case "science": {
+      const science = getScience(group.value)
+      return science ? { specialtyIds: [science.specialtyId], scienceIds: [science.id] } : null
+    }
+    case "speaker":
+      return { speaker: group.value }
+    case "chapter":
+      return { chapter: group.value, sourceId: group.sourceId }
+    case "initial":
+    case "untitled":
+      return null
+  }
 }

@@ -5,6 +5,7 @@ import { noteSchema } from "@/lib/notes/limits"
 import { writeNotes } from "@/lib/notes/mutations"
 import { getStoredNote } from "@/lib/notes/noteRows"
 import type { Draft, NoteContent } from "@/lib/notes/types"
+import type { Classification } from "@/lib/suggestions/recentClassifications"
 import { getBaseVersion } from "@/lib/sync/queue"
 
 export class NoteNotFoundError extends Error {
@@ -40,10 +41,15 @@ function getDraftRow(transaction: SqlExecutor, noteId: string): Promise<DraftRow
 }
 
 /**
- * Starts editing `noteId`, or a new note for `null`. A stored draft with changes is resumed.
+ * Starts editing `noteId`, or for `null` a new note that has `classification`.
+ * A stored draft with changes is resumed.
  * Call it once for each editor: the draft's base version is that of the content it returns.
  */
-export function openDraft(account: Account, noteId: string | null): Promise<Draft> {
+export function openDraft(
+  account: Account,
+  noteId: string | null,
+  classification: Partial<Classification> = {}
+): Promise<Draft> {
   return account.database.transaction(async transaction => {
     const id = noteId ?? account.services.createId()
     const storedRow = await getDraftRow(transaction, id)
@@ -53,7 +59,7 @@ export function openDraft(account: Account, noteId: string | null): Promise<Draf
 
     const note = await getStoredNote(transaction, id)
     if (noteId !== null && !note) throw new NoteNotFoundError(noteId)
-    const content = serializeContent(note ?? EMPTY_CONTENT)
+    const content = serializeContent(note ?? { ...EMPTY_CONTENT, ...classification })
     const row = await transaction.queryOne<DraftRow>(
       `INSERT OR REPLACE INTO drafts (note_id, base_version, created_at, conflict_of_id, original, content)
        VALUES (?, ?, ?, ?, ?, ?) RETURNING ${DRAFT_COLUMNS}`,

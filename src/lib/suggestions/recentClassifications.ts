@@ -21,9 +21,20 @@ export interface RecentClassifications {
   sourceIds: string[]
 }
 
-export function isUnclassified(classification: Classification): boolean {
+function isUnclassified(classification: Classification): boolean {
   const { sourceId, speaker, chapter, specialtyIds, scienceIds } = classification
   return !sourceId && !speaker && !chapter && specialtyIds.length + scienceIds.length === 0
+}
+
+/** Whether `superset` has every value that `subset` has. */
+export function includesClassification(superset: Classification, subset: Classification): boolean {
+  return (
+    (!subset.sourceId || subset.sourceId === superset.sourceId) &&
+    (!subset.speaker || subset.speaker === superset.speaker) &&
+    (!subset.chapter || subset.chapter === superset.chapter) &&
+    subset.specialtyIds.every(id => superset.specialtyIds.includes(id)) &&
+    subset.scienceIds.every(id => superset.scienceIds.includes(id))
+  )
 }
 
 function takeDistinct(ids: string[], count: number): string[] {
