@@ -4,7 +4,7 @@ import type { ArabicCatalogue } from "../types"
 export const notes: ArabicCatalogue<typeof english> = {
   newNote: "فائدة جديدة",
   emptyTitle: "أضف فائدتك الأولى",
-  emptyMessage: "اكتبها، أو صوّر صفحتها، أو سجّلها بصوتك. تُحفظ ولو دون إنترنت.",
+  emptyMessage: "اكتبها، أو صوّر صفحتها، أو سجّلها بصوتك. تُحفظ حتى دون اتصال.",
   types: {
     text: "نص",
     image: "صورة",
@@ -28,7 +28,7 @@ export const notes: ArabicCatalogue<typeof english> = {
   draftFound: "مسودة لم تُحفظ: {{title}}",
   resumeDraft: "أكمل",
   copy: "نسخ النص",
-  copied: "تم النسخ",
+  copied: "نُسخ النص",
   deleted: "حُذفت الفائدة",
   goBack: "عودة",
   missingTitle: "حُذفت هذه الفائدة",

@@ -32,7 +32,7 @@ export const series: ArabicCatalogue<typeof english> = {
   picker: {
     search: "ابحث في فوائدك",
     prompt: "اختر الفوائد",
-    alreadyAdded: "في هذه السلسلة من قبل",
+    alreadyAdded: "مضافة إلى هذه السلسلة",
     noMatchTitle: "لا فوائد مطابقة",
     noMatchMessage: "جرّب كلمات أقل أو كلمات أخرى.",
     emptyTitle: "ليست لديك فوائد بعد",

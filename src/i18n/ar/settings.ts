@@ -31,7 +31,7 @@ export const settings: ArabicCatalogue<typeof english> = {
   signOut: "تسجيل الخروج",
   signOutTitle: "هل تسجّل الخروج؟",
   signOutMessage: "تبقى فوائدك في حسابك، وتُزال من هذا الجهاز.",
-  signOutPending_zero: "لا تغييرات معلّقة على هذا الجهاز حتى تسجّل الدخول منه مرة أخرى.",
+  signOutPending_zero: "لا تغييرات بانتظار الرفع.",
   signOutPending_one: "تغيير واحد لم يُرفع بعد، وسيبقى على هذا الجهاز حتى تسجّل الدخول منه مرة أخرى.",
   signOutPending_two: "تغييران لم يُرفعا بعد، وسيبقيان على هذا الجهاز حتى تسجّل الدخول منه مرة أخرى.",
   signOutPending_few:

@@ -8,7 +8,7 @@ export const sync: ArabicCatalogue<typeof english> = {
     pending: "{{total, number}} بانتظار الرفع",
     offline: "دون اتصال",
     offlinePending: "دون اتصال · {{total, number}} بالانتظار",
-    attention: "تحتاج مراجعتك",
+    attention: "بانتظار مراجعتك",
     receiving: "جارٍ المزامنة",
   },
   summary: {

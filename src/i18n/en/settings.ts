@@ -20,7 +20,7 @@ export const settings = {
   storageUsed: "Photos and recordings on this device",
   storageEvictable: "Safely uploaded",
   storageMessage:
-    "Uploaded files can leave this device. They download again when you open their notes.",
+    "Uploaded files can be removed from this device. They download again when you open their notes.",
   freeUpSpace: "Free up space",
   spaceFreed: "Space freed",
   about: "Version and licences",
