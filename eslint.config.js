@@ -71,9 +71,9 @@ module.exports = defineConfig([
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
   {
-    // Playwright's fixtures are not React hooks.
+    // A Playwright fixture is not a React hook, and must destructure its first parameter.
     files: ["e2e/**"],
-    rules: { "react-hooks/rules-of-hooks": "off" },
+    rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" },
   },
   restrictImports(["src/**", "index.ts"], [TOOLING]),
   restrictImports(["src/lib/**"], [TOOLING, PLATFORM]),
