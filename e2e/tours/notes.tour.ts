@@ -32,9 +32,11 @@ test("a first note", async ({ openDevice, capture }) => {
 
 test("reading and deleting a note", async ({ demoDevice: phone, capture }) => {
   const { t } = phone
+  await expect(phone.page.getByRole("progressbar")).toHaveCount(0)
   await capture(phone, "home")
 
   await phone.getCard("النية أصل العمل").click()
+  await expect(phone.getControl(t("common.edit"))).toBeVisible()
   await capture(phone, "note")
 
   await phone.press(t("common.more"))
