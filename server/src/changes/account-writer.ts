@@ -1,7 +1,12 @@
 import { Injectable } from "@nestjs/common"
 import { eq, sql } from "drizzle-orm"
 import { ApiError } from "../common/api-error.js"
-import { Database, type Connection } from "../database/database.js"
+import {
+  batchQueries,
+  Database,
+  type Connection,
+  type TransactionConnection,
+} from "../database/database.js"
 import { prepareQuery } from "../database/prepare-query.js"
 import { users } from "../database/schema.js"
 import { CHANGE_CHANNEL } from "./change-channel.js"
@@ -27,13 +32,19 @@ interface PreparedWrite {
   values: object
 }
 
+/** What a query of one account's rows needs. */
+export interface AccountScope {
+  connection: Connection
+  ownerId: string
+}
+
 /** A transaction that holds the lock on an account's row. */
 export class AccountTransaction {
   private readonly deferredWrites: PreparedWrite[] = []
   private lastChangeTimestamp: number
 
   constructor(
-    readonly connection: Connection,
+    readonly connection: TransactionConnection,
     readonly ownerId: string,
     private readonly initialChangeTimestamp: number
   ) {
@@ -60,8 +71,10 @@ export class AccountTransaction {
       this.deferWrite(publishChanges, { lastChangeTimestamp })
     }
     const results = await Promise.allSettled(
-      this.deferredWrites.map(({ query, values }) =>
-        query(connection).execute({ ...values, ownerId })
+      batchQueries(connection, () =>
+        this.deferredWrites.map(({ query, values }) =>
+          query(connection).execute({ ...values, ownerId })
+        )
       )
     )
     // The failures after the first only say that the transaction is aborted.
@@ -82,12 +95,26 @@ export class AccountWriter {
     ownerId: string,
     work: (transaction: AccountTransaction) => Promise<Result>
   ): Promise<Result> {
+    return this.runTransactionWithRead(ownerId, async () => {}, work)
+  }
+
+  /**
+   * Like `runTransaction`, and passes the result of `read` to `work`. The queries of `read` are sent
+   * behind the lock's, so they run under the lock without another round trip.
+   */
+  runTransactionWithRead<Rows, Result>(
+    ownerId: string,
+    read: (scope: AccountScope) => Promise<Rows>,
+    work: (transaction: AccountTransaction, rows: Rows) => Promise<Result>
+  ): Promise<Result> {
     return this.database.runTransaction(async connection => {
-      const [account] = await lockAccount(connection).execute({ ownerId })
+      const [[account], rows] = await batchQueries(connection, () =>
+        Promise.all([lockAccount(connection).execute({ ownerId }), read({ connection, ownerId })])
+      )
       if (!account) throw new ApiError("unauthorized", "The account was deleted")
 
       const transaction = new AccountTransaction(connection, ownerId, account.lastChangeTimestamp)
-      const result = await work(transaction)
+      const result = await work(transaction, rows)
       await transaction.flushWrites()
       return result
     })

@@ -7,8 +7,27 @@ import { InjectConfig, type ServerConfig } from "../config/server-config.js"
 /** Drizzle on the pool, or on the one connection of a transaction. */
 export type Connection = NodePgDatabase
 
+const ORM_OPTIONS = { casing: "snake_case" } as const
+
 export function createConnection(client: pg.Pool | pg.PoolClient | pg.Client): Connection {
-  return drizzle({ client, casing: "snake_case" })
+  return drizzle({ ...ORM_OPTIONS, client })
+}
+
+/** The one connection of a transaction. */
+export type TransactionConnection = Connection & { $client: pg.PoolClient }
+
+/** Sends the queries that `startQueries` starts in one write to the socket, not one write each. */
+export function batchQueries<Result>(
+  { $client }: TransactionConnection,
+  startQueries: () => Result
+): Result {
+  const { stream } = $client.connection
+  stream.cork()
+  try {
+    return startQueries()
+  } finally {
+    stream.uncork()
+  }
 }
 
 @Injectable()
@@ -17,7 +36,7 @@ export class Database implements OnApplicationShutdown {
   private readonly logger = new Logger(Database.name)
   private readonly pool: pg.Pool
   /** One instance per pooled client, so that its prepared queries outlive a transaction. */
-  private readonly connections = new WeakMap<pg.PoolClient, Connection>()
+  private readonly connections = new WeakMap<pg.PoolClient, TransactionConnection>()
 
   constructor(@InjectConfig() config: ServerConfig) {
     this.pool = new pg.Pool({
@@ -40,11 +59,11 @@ export class Database implements OnApplicationShutdown {
   }
 
   async runTransaction<Result>(
-    work: (connection: Connection) => Promise<Result>,
+    work: (connection: TransactionConnection) => Promise<Result>,
     config?: PgTransactionConfig
   ): Promise<Result> {
     const client = await this.pool.connect()
-    const connection = this.connections.get(client) ?? createConnection(client)
+    const connection = this.connections.get(client) ?? drizzle({ ...ORM_OPTIONS, client })
     this.connections.set(client, connection)
     try {
       return await connection.transaction(() => work(connection), config)

@@ -26,30 +26,31 @@ export class MutationService {
     { ownerId, id, mutationId, baseVersion }: MutationTarget,
     apply: (mutation: RecordMutation<Stored>) => Outcome<Stored> | Promise<Outcome<Stored>>
   ): Promise<Outcome<Stored>> {
-    return this.writer.runTransaction(ownerId, async transaction => {
-      const [stored, logged] = await Promise.all([
-        repository.findRecord(transaction, id),
-        findMutation(transaction, mutationId),
-      ])
-
-      if (logged) {
-        if (!stored || logged.recordId !== id) {
-          throw new ApiError("mutation_id_reused", "mutationId was used for another record")
+    return this.writer.runTransactionWithRead(
+      ownerId,
+      scope => Promise.all([repository.findRecord(scope, id), findMutation(scope, mutationId)]),
+      async (transaction, [stored, logged]) => {
+        if (logged) {
+          if (!stored || logged.recordId !== id) {
+            throw new ApiError("mutation_id_reused", "mutationId was used for another record")
+          }
+          const conflictCopy = logged.conflictCopyId
+            ? await repository.findRecord(transaction, logged.conflictCopyId)
+            : undefined
+          return { record: stored, appliedVersion: logged.appliedVersion, conflictCopy }
         }
-        const conflictCopy = logged.conflictCopyId
-          ? await repository.findRecord(transaction, logged.conflictCopyId)
-          : undefined
-        return { record: stored, appliedVersion: logged.appliedVersion, conflictCopy }
-      }
 
-      const outcome = await apply(new RecordMutation(transaction, repository, stored, baseVersion))
-      logMutation(transaction, {
-        id: mutationId,
-        recordId: id,
-        appliedVersion: outcome.appliedVersion,
-        conflictCopyId: outcome.conflictCopy?.id ?? null,
-      })
-      return outcome
-    })
+        const outcome = await apply(
+          new RecordMutation(transaction, repository, stored, baseVersion)
+        )
+        logMutation(transaction, {
+          id: mutationId,
+          recordId: id,
+          appliedVersion: outcome.appliedVersion,
+          conflictCopyId: outcome.conflictCopy?.id ?? null,
+        })
+        return outcome
+      }
+    )
   }
 }

@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm"
-import type { AccountTransaction } from "../changes/account-writer.js"
+import type { AccountScope, AccountTransaction } from "../changes/account-writer.js"
 import { prepareQuery } from "../database/prepare-query.js"
 import { mutations } from "../database/schema.js"
 import { matchKey } from "./record-repository.js"
@@ -21,7 +21,7 @@ const insertMutation = prepareQuery(connection =>
 )
 
 export async function findMutation(
-  { connection, ownerId }: AccountTransaction,
+  { connection, ownerId }: AccountScope,
   id: string
 ): Promise<LoggedMutation | undefined> {
   const [mutation] = await selectMutation(connection).execute({ ownerId, id })

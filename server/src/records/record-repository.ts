@@ -1,7 +1,7 @@
 import { and, eq, getTableColumns, sql, type SQL } from "drizzle-orm"
 import { toSnakeCase } from "drizzle-orm/casing"
 import type { PgTable } from "drizzle-orm/pg-core"
-import type { AccountTransaction } from "../changes/account-writer.js"
+import type { AccountScope, AccountTransaction } from "../changes/account-writer.js"
 import { prepareQuery } from "../database/prepare-query.js"
 import type { SyncedColumns } from "../database/schema.js"
 import type { VersionedRecord } from "./record.schemas.js"
@@ -45,8 +45,7 @@ export class RecordRepository<Stored extends VersionedRecord> {
     )
   }
 
-  async findRecord(transaction: AccountTransaction, id: string): Promise<Stored | undefined> {
-    const { connection, ownerId } = transaction
+  async findRecord({ connection, ownerId }: AccountScope, id: string): Promise<Stored | undefined> {
     const [record] = await this.selectRecord(connection).execute({ ownerId, id })
     return record as Stored | undefined
   }
