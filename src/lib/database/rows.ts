@@ -22,10 +22,12 @@ export async function upsertRows(
   const assignments = columns
     .filter(column => !key.includes(column))
     .map(column => `${column} = excluded.${column}`)
+  // OFFSET keeps the subquery from being flattened, so each row is parsed once for all its columns.
   // Without WHERE, SQLite parses the ON of ON CONFLICT as a join constraint.
   await transaction.query(
     `INSERT INTO ${table} (${columns.join(", ")})
-     SELECT ${columns.map((_, index) => `value ->> ${index}`).join(", ")} FROM json_each(?) WHERE true
+     SELECT ${columns.map((_, index) => `value ->> ${index}`).join(", ")}
+     FROM (SELECT jsonb(value) AS value FROM json_each(?) LIMIT -1 OFFSET 0) WHERE true
      ON CONFLICT (${key.join(", ")}) DO UPDATE SET ${assignments.join(", ")}`,
     [JSON.stringify(rows.map(row => columns.map(column => row[column])))]
   )

@@ -1,8 +1,15 @@
 import { createPageKey } from "@/lib/browse/pageKey"
 import { createTitleKey } from "@/lib/browse/titleKey"
+import type { SqlExecutor } from "@/lib/database/database"
 import { JSON_LIST, upsertRows } from "@/lib/database/rows"
 import type { NoteContent } from "@/lib/notes/types"
-import { indexNotes, unindexNotes } from "@/lib/search/searchIndex"
+import {
+  hasEqualSearchText,
+  indexNotes,
+  SEARCHABLE_FIELDS,
+  unindexNotes,
+  type SearchableFields,
+} from "@/lib/search/searchIndex"
 import type { RecordTable } from "@/lib/sync/records"
 import { normalizeText } from "@/lib/text/normalize"
 
@@ -10,6 +17,24 @@ export interface NoteFields extends NoteContent {
   conflictOfId: string | null
   createdAt: string
   updatedAt: string
+}
+
+type NoteRecord = NoteFields & { id: string }
+
+/** Omits the notes whose index entry is current, as it is when the server confirms a save. */
+async function findNotesToIndex(
+  transaction: SqlExecutor,
+  notes: NoteRecord[]
+): Promise<NoteRecord[]> {
+  const storedNotes = await transaction.query<SearchableFields & { id: string }>(
+    `SELECT id, ${SEARCHABLE_FIELDS.join(", ")} FROM notes WHERE id IN ${JSON_LIST}`,
+    [JSON.stringify(notes.map(note => note.id))]
+  )
+  const storedNotesById = new Map(storedNotes.map(note => [note.id, note]))
+  return notes.filter(note => {
+    const storedNote = storedNotesById.get(note.id)
+    return !storedNote || !hasEqualSearchText(storedNote, note)
+  })
 }
 
 export const notesTable: RecordTable<NoteFields> = {
@@ -34,13 +59,14 @@ export const notesTable: RecordTable<NoteFields> = {
       page_key: createPageKey(note.pageReference),
       body: note.body,
     }))
+    const notesToIndex = await findNotesToIndex(transaction, notes)
     await upsertRows(transaction, "notes", ["id"], rows)
 
     const storedRows = await transaction.query<{ id: string; rowId: number }>(
       `SELECT id, row_id AS rowId FROM notes WHERE id IN ${JSON_LIST}`,
-      [JSON.stringify(notes.map(note => note.id))]
+      [JSON.stringify(notesToIndex.map(note => note.id))]
     )
-    const notesById = new Map(notes.map(note => [note.id, note]))
+    const notesById = new Map(notesToIndex.map(note => [note.id, note]))
     await indexNotes(
       transaction,
       storedRows.map(({ id, rowId }) => ({ ...notesById.get(id)!, rowId }))

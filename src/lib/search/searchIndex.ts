@@ -1,5 +1,5 @@
 import type { NoteContent } from "@/lib/notes/types"
-import { getSpellings } from "@/lib/search/spellings"
+import { getSpelledWords } from "@/lib/search/spellings"
 import type { SqlConnection } from "@/lib/services"
 
 /**
@@ -25,15 +25,20 @@ export const SEARCH_SCHEMA = `
   );
 `
 
-export type SearchableFields = Pick<NoteContent, "title" | "body" | "speaker" | "chapter">
+export const SEARCHABLE_FIELDS = ["title", "body", "speaker", "chapter"] as const
+
+export type SearchableFields = Pick<NoteContent, (typeof SEARCHABLE_FIELDS)[number]>
 export type IndexedNote = SearchableFields & { rowId: number }
 
 type Transaction = Pick<SqlConnection, "query">
 
+export function hasEqualSearchText(first: SearchableFields, second: SearchableFields): boolean {
+  return SEARCHABLE_FIELDS.every(field => first[field] === second[field])
+}
+
 /** A term contains no space, so the order and repetition of words do not affect what matches. */
-function getDistinctWords({ title, body, speaker, chapter }: SearchableFields): string[] {
-  const spellings = getSpellings([title, body, speaker, chapter].join(" "))
-  return [...new Set(spellings.join(" ").split(" "))]
+function getDistinctWords(note: SearchableFields): string[] {
+  return getSpelledWords(SEARCHABLE_FIELDS.map(field => note[field]).join(" "))
 }
 
 function getShortSubstrings(words: string[]): string[] {

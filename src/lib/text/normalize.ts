@@ -44,7 +44,8 @@ const REPLACEMENTS = new Map(
   )
 )
 const VARIANT_PATTERN = new RegExp(`[${Object.values(VARIANTS).join("")}]`, "g")
-const SEPARATORS = /[\s\0]+/g
+/** Every run of separators except a single space, which needs no replacement. */
+const SEPARATORS = /[\s\0]{2,}|[^\S ]|\0/g
 
 /** Splits presentation forms into letters, and accented or hamza-bearing letters into a base and marks. */
 export function decomposeText(text: string): string {
@@ -58,7 +59,12 @@ export function decomposeText(text: string): string {
  * The search index and the ids of custom sciences are derived from it, so a change needs a migration.
  */
 export function normalizeText(text: string): string {
-  return decomposeText(text)
+  return normalizeDecomposedText(decomposeText(text))
+}
+
+/** `normalizeText` for a result of `decomposeText`. */
+export function normalizeDecomposedText(text: string): string {
+  return text
     .toLowerCase()
     .replace(IGNORED_CHARACTERS, "")
     .replace(VARIANT_PATTERN, variant => REPLACEMENTS.get(variant) ?? variant)
