@@ -2,11 +2,12 @@ import { randomUUID } from "node:crypto"
 import { mkdirSync } from "node:fs"
 import { join } from "node:path"
 
+import { createBufferedResponse } from "@/lib/api/bufferedResponse"
 import type { DeviceServices, FileStore, FileTransfer, SecureStore } from "@/lib/services"
 
 import { createNodeFiles } from "./nodeFiles"
 import { createNodeSqlite } from "./nodeSqlite"
-import { createNodeTransfer } from "./nodeTransfer"
+import { createNodeTransfer, exchangeText } from "./nodeTransfer"
 import type { TestNetwork } from "./testNetwork"
 
 export interface NodeServicesOptions {
@@ -31,16 +32,10 @@ function createFetch(network: TestNetwork): typeof fetch {
   return async (input, init) => {
     const request = input instanceof Request ? input : new Request(input, init)
     const signal = init?.signal ?? request.signal
-    const { status, body } = await network.exchange(
-      request.method,
-      request.url,
-      signal,
-      async () => {
-        const response = await fetch(request, { signal })
-        return { status: response.status, body: await response.text() }
-      }
+    const { status, body } = await network.exchange(request.method, request.url, signal, () =>
+      exchangeText(request, signal)
     )
-    return new Response(status === 204 ? null : body, { status })
+    return createBufferedResponse(status, body)
   }
 }
 

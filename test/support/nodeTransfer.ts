@@ -10,7 +10,7 @@ import { pipeline } from "node:stream/promises"
 import type { FileStore, FileTransfer, TransferRequest } from "@/lib/services"
 
 function sendRequest(
-  { url, headers, signal }: TransferRequest,
+  { url, headers, signal }: Pick<TransferRequest, "url" | "headers" | "signal">,
   method: string,
   extraHeaders: Record<string, string | number> = {}
 ) {
@@ -22,6 +22,16 @@ function sendRequest(
   const response = once(request, "response").then(([message]) => message as IncomingMessage)
   if (signal.aborted) abort()
   return { request, response }
+}
+
+/** Sends an API request with node:http, which takes much less CPU time than Node's `fetch`. */
+export async function exchangeText(input: Request, signal: AbortSignal) {
+  const body = await input.text()
+  const headers = Object.fromEntries(input.headers)
+  const { request, response } = sendRequest({ url: input.url, headers, signal }, input.method)
+  request.end(body)
+  const message = await response
+  return { status: message.statusCode!, body: await text(message) }
 }
 
 async function* reportProgress(

@@ -1,5 +1,6 @@
 import createClient, { type Client } from "openapi-fetch"
 
+import { createBufferedResponse } from "@/lib/api/bufferedResponse"
 import { ApiError, parseResponse } from "@/lib/api/errors"
 import type { paths } from "@/lib/api/schema"
 import { runWithTimeout } from "@/lib/api/timeout"
@@ -51,7 +52,7 @@ export function createApiClient(options: ApiOptions): ApiClient {
       }
     )
     readResponse(options, status, body)
-    return new Response(status === 204 ? null : body, { status })
+    return createBufferedResponse(status, body)
   }
 
   return createClient<paths>({ baseUrl: apiUrl, fetch: sendRequest })

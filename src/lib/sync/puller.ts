@@ -27,6 +27,9 @@ export interface PullerOptions {
 const LONG_POLL_SECONDS = 5
 /** Batches a burst of changes, and bounds the request rate when the server answers without waiting. */
 const MIN_POLL_INTERVAL_MS = 100
+/** While a long queue is sent, polls mostly return the device's own changes, so they are rarer. */
+const LONG_QUEUE_POLL_INTERVAL_MS = 1_000
+const LONG_QUEUE_LENGTH = 50
 const MAX_POLL_DELAY_MS = 15_000
 
 function sleep(durationMs: number, signal: AbortSignal): Promise<void> {
@@ -96,6 +99,12 @@ export function createPuller(account: Account, options: PullerOptions): Puller {
     }
   }
 
+  function getPollInterval(): number {
+    const { pendingCount, failedCount } = account.sync.status.getState()
+    const isQueueLong = pendingCount - failedCount > LONG_QUEUE_LENGTH
+    return isQueueLong ? LONG_QUEUE_POLL_INTERVAL_MS : MIN_POLL_INTERVAL_MS
+  }
+
   async function poll(signal: AbortSignal): Promise<void> {
     // The first request, and each one after a failure, returns at once to update the status.
     let timeoutSeconds = 0
@@ -104,7 +113,7 @@ export function createPuller(account: Account, options: PullerOptions): Puller {
       const hasFailed = failureCount > 0
       timeoutSeconds = hasFailed ? 0 : LONG_POLL_SECONDS
       await sleep(
-        hasFailed ? getBackoffDelay(failureCount, MAX_POLL_DELAY_MS) : MIN_POLL_INTERVAL_MS,
+        hasFailed ? getBackoffDelay(failureCount, MAX_POLL_DELAY_MS) : getPollInterval(),
         signal
       )
     }
