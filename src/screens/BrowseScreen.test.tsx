@@ -82,6 +82,17 @@ test.each([
   expect(await screen.findByRole("button", { name: expectedNote })).toBeOnTheScreen()
 })
 
+test("identifies a photo without text by its date in a source's index", async () => {
+  const { account, sourceId } = await renderBrowse()
+  const photoNote = { type: "image", body: "", createdAt: "2020-03-15T12:00:00.000Z" } as const
+  await changeWhileRendered(() => createNotes(account, [{ ...photoNote, sourceId }]))
+
+  await press(/^Essays/)
+
+  const name = /^Photo note\. Photo\. 1\d Mar 2020/
+  expect(await screen.findByRole("button", { name })).toBeOnTheScreen()
+})
+
 test("a note started in a source's index has that source", async () => {
   const { account, sourceId } = await renderBrowse()
   await press(/^Essays/)

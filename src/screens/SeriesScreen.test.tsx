@@ -117,6 +117,17 @@ test("does not offer a note that the series already has", async () => {
   ).toBeDisabled()
 })
 
+test("identifies a recording without text by its date in the picker", async () => {
+  const { account } = await renderSeries()
+  const createdAt = "2020-03-15T12:00:00.000Z"
+  await changeWhileRendered(() => createNotes(account, [{ type: "audio", body: "", createdAt }]))
+
+  await press("Add notes")
+
+  const name = /^Voice note, 1\d Mar 2020/
+  expect(await screen.findByRole("checkbox", { name })).toBeOnTheScreen()
+})
+
 test("moves a note down and announces its position", async () => {
   const { screenReader } = await renderSeries()
 

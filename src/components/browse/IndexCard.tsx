@@ -4,13 +4,19 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { NOTE_TYPE_APPEARANCE } from "@/components/notes/noteAppearance"
-import { getBodyAfterTitle, getExcerpt, getNoteTitle } from "@/components/notes/noteTitle"
+import {
+  getBodyAfterTitle,
+  getExcerpt,
+  getNoteTitle,
+  hasDefaultTitle,
+} from "@/components/notes/noteTitle"
 import { Chip } from "@/components/ui/Chip"
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
 import { Touchable } from "@/components/ui/Touchable"
 import { UserText } from "@/components/ui/UserText"
 import { useDirection } from "@/i18n/language"
+import { useFormat } from "@/i18n/useFormat"
 import { formatPageReference } from "@/lib/notes/citation"
 import type { Note } from "@/lib/notes/types"
 import { useViewport } from "@/theme/viewport"
@@ -20,9 +26,12 @@ export function IndexCard({ note }: { note: Note }): ReactNode {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const direction = useDirection()
+  const { formatDate } = useFormat()
   const { hasLargeText } = useViewport()
   const title = getNoteTitle(note, t)
-  const excerpt = getExcerpt(getBodyAfterTitle(note))
+  const excerpt = hasDefaultTitle(note)
+    ? formatDate(note.createdAt, "dateTime")
+    : getExcerpt(getBodyAfterTitle(note))
   const page = note.pageReference && formatPageReference(note.pageReference, direction)
   const { icon, hue } = NOTE_TYPE_APPEARANCE[note.type]
   const hasMedia = note.type !== "text"

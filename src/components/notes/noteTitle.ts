@@ -32,3 +32,8 @@ export function getBodyAfterTitle({ title, body }: Pick<NoteContent, "title" | "
   const titleEndIndex = derivedTitle.length - ELLIPSIS.length
   return paragraph.slice(paragraph.lastIndexOf(" ", titleEndIndex) + 1)
 }
+
+/** Whether `getNoteTitle` returns the name of the note's type, which identifies no note. */
+export function hasDefaultTitle({ title, body }: Pick<NoteContent, "title" | "body">): boolean {
+  return !title && body.trim() === ""
+}

@@ -5,13 +5,14 @@ import { View } from "react-native"
 
 import { usePagedQuery } from "@/components/app/useAccountQuery"
 import { NOTE_TYPE_APPEARANCE } from "@/components/notes/noteAppearance"
-import { getExcerpt, getNoteTitle } from "@/components/notes/noteTitle"
+import { getExcerpt, getNoteTitle, hasDefaultTitle } from "@/components/notes/noteTitle"
 import { SearchMessage } from "@/components/search/SearchMessage"
 import { useDebouncedValue } from "@/components/search/useDebouncedValue"
 import { ChoiceRow } from "@/components/ui/ChoiceRow"
 import { QueryView } from "@/components/ui/QueryView"
 import { SearchField } from "@/components/ui/SearchField"
 import { useAnnouncement } from "@/components/ui/useAnnouncement"
+import { useFormat } from "@/i18n/useFormat"
 import type { Note } from "@/lib/notes/types"
 import { searchNotes } from "@/lib/search/searchNotes"
 import { truncateText } from "@/lib/text/truncate"
@@ -29,6 +30,7 @@ interface NoteChoicesProps {
 /** A search field over every note, each with a checkbox. */
 export function NoteChoices({ memberIds, selectedIds, onToggle }: NoteChoicesProps): ReactNode {
   const { t } = useTranslation()
+  const { formatDate } = useFormat()
   const [text, setText] = useState("")
   const query = useDebouncedValue(text.trim(), SEARCH_DELAY_MS)
   const notes = usePagedQuery(
@@ -39,14 +41,19 @@ export function NoteChoices({ memberIds, selectedIds, onToggle }: NoteChoicesPro
   const emptyReason = query === "" ? "empty" : "noMatch"
   useAnnouncement(notes.data?.length === 0 ? t(`series.picker.${emptyReason}Title`) : null)
 
+  function getSubtitle(note: Note): string | null {
+    if (hasDefaultTitle(note)) return formatDate(note.createdAt, "dateTime")
+    const excerpt = note.title && truncateText(getExcerpt(note.body), SUBTITLE_LENGTH)
+    return note.source?.name ?? excerpt
+  }
+
   function renderChoice({ item: note }: { item: Note }): ReactElement {
     const isMember = memberIds.has(note.id)
-    const excerpt = note.title && truncateText(getExcerpt(note.body), SUBTITLE_LENGTH)
     return (
       <ChoiceRow
         role="checkbox"
         title={getNoteTitle(note, t)}
-        subtitle={isMember ? t("series.picker.alreadyAdded") : (note.source?.name ?? excerpt)}
+        subtitle={isMember ? t("series.picker.alreadyAdded") : getSubtitle(note)}
         {...NOTE_TYPE_APPEARANCE[note.type]}
         isChecked={isMember || selectedIds.includes(note.id)}
         disabled={isMember}
