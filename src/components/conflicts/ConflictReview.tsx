@@ -67,7 +67,7 @@ export function ConflictReview({ conflict }: { conflict: Conflict }): ReactNode 
       )}
       <Button
         label={t(original ? "conflicts.keepBoth" : "conflicts.keepEdit")}
-        isBusy={resolving.isPending}
+        isBusy={resolving.isPending && !unconfirmed}
         onPress={() => resolving.mutate("both")}
       />
       {unconfirmed && (
