@@ -18,7 +18,8 @@ export function GroupHeader({ group }: { group: NoteGroup }): ReactNode {
   const count = useAccountQuery(["groupCount", group], account =>
     countGroupNotes(account, group)
   ).data
-  const details = [parentName, count !== undefined && t("common.noteCount", { count })]
+  // The count comes first: after a name in the other script, its digits would join that name.
+  const details = [count !== undefined && t("common.noteCount", { count }), parentName]
   return (
     <View className="min-h-19 flex-row items-center gap-3.5 px-4 pb-3">
       {icon && !hasLargeText && <IconTile icon={icon} hue={hue} size="large" />}

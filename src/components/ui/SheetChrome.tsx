@@ -5,7 +5,9 @@ import { View } from "react-native"
 // The library's own background and handle are accessibility elements with English labels.
 
 export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
-  return <View className="rounded-t-sheet bg-canvas" style={style} />
+  return (
+    <View className="rounded-t-sheet border border-b-0 border-border bg-canvas" style={style} />
+  )
 }
 
 export function SheetHandle(): ReactNode {
