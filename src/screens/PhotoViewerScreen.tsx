@@ -8,6 +8,7 @@ import { DownloadStatus } from "@/components/media/DownloadStatus"
 import { useMedia, useMediaFile } from "@/components/media/useMediaFile"
 import { ZoomablePhoto } from "@/components/media/ZoomablePhoto"
 import { IconButton } from "@/components/ui/IconButton"
+import { useSideInset } from "@/components/ui/useSideInset"
 import type { RootScreenProps } from "@/navigation/routes"
 
 export function PhotoViewerScreen({
@@ -16,6 +17,7 @@ export function PhotoViewerScreen({
 }: RootScreenProps<"PhotoViewer">): ReactNode {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
+  const sideInset = useSideInset()
   const { mediaId } = route.params
   const file = useMediaFile(mediaId, useMedia(mediaId))
   return (
@@ -25,7 +27,7 @@ export function PhotoViewerScreen({
         className="absolute inset-x-0 z-10 flex-row"
         style={{
           top: insets.top + 8,
-          paddingHorizontal: Math.max(insets.left, insets.right) + 12,
+          paddingHorizontal: sideInset + 12,
           pointerEvents: "box-none",
         }}
       >

@@ -6,8 +6,10 @@ import { KeyboardStickyView } from "react-native-keyboard-controller"
 
 import { Text } from "@/components/ui/Text"
 import { useBottomInset } from "@/components/ui/useBottomInset"
+import { useSideInset } from "@/components/ui/useSideInset"
 import { useFormat } from "@/i18n/useFormat"
 import { countCharacters, MAX_BODY_LENGTH } from "@/lib/notes/limits"
+import { useViewport } from "@/theme/viewport"
 
 import type { NoteForm } from "./useNoteForm"
 
@@ -22,6 +24,8 @@ export function EditorToolbar({ form, children }: EditorToolbarProps): ReactNode
   const { t } = useTranslation()
   const { formatNumber } = useFormat()
   const bottomInset = useBottomInset()
+  const { isWide } = useViewport()
+  const sideInset = useSideInset()
   const length = countCharacters(useWatch({ control: form.control, name: "body" }))
   return (
     <KeyboardStickyView
@@ -29,7 +33,9 @@ export function EditorToolbar({ form, children }: EditorToolbarProps): ReactNode
       style={{
         position: "absolute",
         bottom: bottomInset + 10,
-        alignSelf: "center",
+        // In two panes it stays under the text, clear of the classification fields.
+        alignSelf: isWide ? "flex-start" : "center",
+        marginStart: isWide ? sideInset + 16 : 0,
         maxWidth: "94%",
       }}
     >

@@ -13,6 +13,7 @@ import { IconButton } from "./IconButton"
 import { SheetBackground, SheetHandle } from "./SheetChrome"
 import { removeSheet, type SheetEntry, useSheetStore } from "./sheetStore"
 import { Text } from "./Text"
+import { useSideInset } from "./useSideInset"
 
 const ANIMATION = { duration: 220 }
 const FULL_SNAP_POINTS = ["100%"]
@@ -24,6 +25,7 @@ export function SheetLayer({ entry, isTop }: { entry: SheetEntry; isTop: boolean
   const { t } = useTranslation()
   const { screenReader } = useServices()
   const insets = useSafeAreaInsets()
+  const sideInset = useSideInset()
   const { width } = useViewport()
   const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0))
   const sheetRef = useRef<BottomSheet>(null)
@@ -95,7 +97,7 @@ export function SheetLayer({ entry, isTop }: { entry: SheetEntry; isTop: boolean
       <View
         className="flex-1 self-center"
         style={{
-          width: Math.min(width - 2 * Math.max(insets.left, insets.right), MAX_WIDTH),
+          width: Math.min(width - 2 * sideInset, MAX_WIDTH),
           marginTop: insets.top + 12,
           marginBottom: keyboardHeight,
           pointerEvents: "box-none",
