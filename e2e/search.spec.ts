@@ -41,3 +41,27 @@ test("a recent search survives a restart", async ({ openDevice }) => {
 
   await expect(phone.getControl("الإخلاص")).toBeVisible()
 })
+
+test("the results keep their scroll offset while a note is open", async ({
+  account,
+  openDevice,
+}) => {
+  const notes = Array.from({ length: 20 }, (_, index) => ({
+    title: `Lesson ${index}`,
+    createdAt: new Date(2020, 0, index + 1).toISOString(),
+  }))
+  await createNotes(account, notes)
+  await account.sync.syncNow()
+  const phone = await openDevice()
+  await phone.press("Search", "tab")
+  await phone.getControl("Search your notes", "searchbox").fill("Lesson")
+  await phone.getText("20 results").hover()
+  await phone.page.mouse.wheel(0, 600)
+  await expect(phone.getText("20 results")).not.toBeInViewport()
+  const card = phone.getCard("Lesson 5")
+
+  await card.click()
+  await phone.press("Back")
+
+  await expect(card).toBeInViewport()
+})

@@ -35,6 +35,12 @@ body {
   outline: none;
 }
 
+/* A covered screen keeps its layout, as on the phones. Without it, a list loses its scroll offset. */
+#root [aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #announcements {
   position: absolute;
   width: 1px;
