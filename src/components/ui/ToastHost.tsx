@@ -5,6 +5,7 @@ import Animated, { FadeInDown } from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { useServices } from "@/services/context"
+import { useViewport } from "@/theme/viewport"
 
 import { Text } from "./Text"
 import { hideToast, useToastStore } from "./toastStore"
@@ -14,12 +15,14 @@ const DURATION_MS = 3000
 const DURATION_WITH_ACTION_MS = 10_000
 /** Clears a screen's bottom button or toolbar. */
 const BOTTOM_OFFSET = 80
+const LARGE_TEXT_BOTTOM_OFFSET = 104
 const TAB_BAR_HEIGHT = 66
 
 export function ToastHost({ isOverTabs }: { isOverTabs: boolean }): ReactNode {
   const toast = useToastStore(state => state.toast)
   const { screenReader } = useServices()
   const insets = useSafeAreaInsets()
+  const bottomOffset = useViewport().hasLargeText ? LARGE_TEXT_BOTTOM_OFFSET : BOTTOM_OFFSET
   const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0))
 
   useEffect(() => {
@@ -36,7 +39,7 @@ export function ToastHost({ isOverTabs }: { isOverTabs: boolean }): ReactNode {
       className="absolute inset-x-4 items-center"
       style={{
         bottom:
-          BOTTOM_OFFSET +
+          bottomOffset +
           Math.max(insets.bottom + (isOverTabs ? TAB_BAR_HEIGHT : 0), keyboardHeight),
         pointerEvents: action ? "box-none" : "none",
       }}

@@ -7,7 +7,7 @@ export const sync: ArabicCatalogue<typeof english> = {
     synced: "تمت المزامنة",
     pending: "{{total, number}} بانتظار الرفع",
     offline: "دون اتصال",
-    offlinePending: "دون اتصال · {{total, number}} بالانتظار",
+    offlinePending: "دون اتصال، {{total, number}} بالانتظار",
     attention: "بانتظار مراجعتك",
     receiving: "جارٍ المزامنة",
   },
