@@ -149,9 +149,9 @@ describe("Import", () => {
   })
 
   test("names the note and the field that are not valid", async () => {
-    const document = await createDocument(["first", "second"])
-    document.notes[1]!.title = "a".repeat(151)
-    await openImport(await createDevice([]), document)
+    const exported = await createDocument(["first", "second"])
+    exported.notes[1]!.title = "a".repeat(151)
+    await openImport(await createDevice([]), exported)
 
     await press("Choose a file")
 

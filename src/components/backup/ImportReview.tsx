@@ -81,9 +81,10 @@ export function ImportReview({ fileName, preview, onPickAnother }: ImportReviewP
         </>
       )
     case "idle": {
-      const { summary, document } = preview
+      const { summary } = preview
+      const { exportedAt } = preview.document
       const variant = hasChanges(summary) ? "ready" : "nothing"
-      const date = document.exportedAt && formatDate(document.exportedAt, "date")
+      const date = exportedAt && formatDate(exportedAt, "date")
       return (
         <>
           <JobCard
