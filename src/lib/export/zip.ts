@@ -2,12 +2,16 @@
 // expression, which the Hermes compiler rejects.
 import { configure, Reader, ZipReader, ZipWriter } from "@zip.js/zip.js/index-native.cjs"
 
+import { DeflateStream, InflateStream } from "@/lib/export/deflateStreams"
 import { CHUNK_BYTES, type ChunkWriter } from "@/lib/export/fileStreams"
 import type { FileReader } from "@/lib/services"
 
 configure({
   useWebWorkers: false,
   useCompressionStream: false,
+  // zip.js's own JavaScript inflater returns wrong bytes for some valid entries.
+  CompressionStreamZlib: DeflateStream,
+  DecompressionStreamZlib: InflateStream,
   chunkSize: CHUNK_BYTES,
   // An import reads a media entry while it is reading the notes' entry.
   maxWorkers: 4,
