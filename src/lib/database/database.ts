@@ -53,6 +53,10 @@ async function runTransaction<Result>(
   }
 }
 
+/** Every commit reaches the disk. The cache of 32 MB holds the indexes that search and Browse scan. */
+const CONNECTION_SETTINGS = `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY`
+
 async function applyMigrations(connection: SqlConnection): Promise<void> {
   const [row] = await connection.query<{ user_version: number }>("PRAGMA user_version", [])
   const currentVersion = row?.user_version ?? 0
@@ -68,7 +72,7 @@ async function applyMigrations(connection: SqlConnection): Promise<void> {
 export async function openDatabase(sqlite: SqliteService, fileName: string): Promise<Database> {
   const connection = await sqlite.open(fileName)
   try {
-    await connection.execute("PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL")
+    await connection.execute(CONNECTION_SETTINGS)
     await applyMigrations(connection)
   } catch (error) {
     await connection.close()
