@@ -5,6 +5,7 @@ import { getPreferences } from "@/lib/account/preferences"
 import { fill, findUnlabelledControls, press, renderApp } from "../../test/phone/renderApp"
 import { createNotes } from "../../test/support/noteFactory"
 import { createOfflineDevice, type TestDevice } from "../../test/support/testDevice"
+import { respondWith } from "../../test/support/testNetwork"
 
 async function openSettings(device: TestDevice) {
   await renderApp(device)
@@ -61,6 +62,19 @@ test("deleting the account is disabled until the word is typed", async () => {
 
   await fill("Type “delete” to confirm", "Delete ")
   expect(screen.getByRole("button", { name: "Delete for good" })).toBeEnabled()
+})
+
+test("deleting the account returns to Sign-in", async () => {
+  const device = await createOfflineDevice()
+  device.network.intercept("DELETE /account", respondWith(204, ""))
+  device.goOnline()
+  await openSettings(device)
+  await press("Delete account")
+  await fill("Type “delete” to confirm", "delete")
+
+  await press("Delete for good")
+
+  expect(await screen.findByRole("button", { name: "Sign in" })).toBeOnTheScreen()
 })
 
 test("shows a bundled font's licence", async () => {

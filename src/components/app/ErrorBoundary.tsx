@@ -3,7 +3,6 @@ import { Component, type ReactNode } from "react"
 
 import { ErrorState } from "@/components/ui/ErrorState"
 import { Screen } from "@/components/ui/Screen"
-import { useSheetStore } from "@/components/ui/sheetStore"
 import { i18n } from "@/i18n"
 
 interface ErrorBoundaryProps {
@@ -21,7 +20,6 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
 
   componentDidCatch(error: unknown): void {
     hideSplashScreen()
-    useSheetStore.setState({ entries: [] })
     this.props.onError(error)
   }
 

@@ -1,6 +1,6 @@
 import { useId, useLayoutEffect } from "react"
 
-import { closeSheet, type SheetProps, showSheet } from "./sheetStore"
+import { type SheetProps, useSheetStore } from "./sheetStore"
 
 /**
  * A bottom sheet that is open for as long as it is mounted. Its children render in `SheetHost`,
@@ -8,7 +8,8 @@ import { closeSheet, type SheetProps, showSheet } from "./sheetStore"
  */
 export function Sheet(props: SheetProps): null {
   const id = useId()
-  useLayoutEffect(() => showSheet(id, props), [id, props])
-  useLayoutEffect(() => () => closeSheet(id), [id])
+  const store = useSheetStore()
+  useLayoutEffect(() => store.getState().showSheet(id, props), [store, id, props])
+  useLayoutEffect(() => () => store.getState().closeSheet(id), [store, id])
   return null
 }

@@ -11,7 +11,7 @@ import { useViewport } from "@/theme/viewport"
 
 import { IconButton } from "./IconButton"
 import { SheetBackground, SheetHandle } from "./SheetChrome"
-import { removeSheet, type SheetEntry, useSheetStore } from "./sheetStore"
+import { type SheetEntry, useSheetStore } from "./sheetStore"
 import { Text } from "./Text"
 import { useSideInset } from "./useSideInset"
 
@@ -23,6 +23,7 @@ export function SheetLayer({ entry, isTop }: { entry: SheetEntry; isTop: boolean
   const { id, isClosing, opener, props } = entry
   const { title, onClose, size = "content", isDismissible = true } = props
   const { t } = useTranslation()
+  const store = useSheetStore()
   const { screenReader } = useServices()
   const insets = useSafeAreaInsets()
   const sideInset = useSideInset()
@@ -47,12 +48,13 @@ export function SheetLayer({ entry, isTop }: { entry: SheetEntry; isTop: boolean
     if (!isClosing) return
     sheetRef.current?.forceClose()
     const timer = setTimeout(() => {
-      const isReplaced = useSheetStore.getState().entries.at(-1)?.id !== id
+      const { entries, removeSheet } = store.getState()
+      const isReplaced = entries.at(-1)?.id !== id
       removeSheet(id)
       if (opener?.current && !isReplaced) screenReader.focus(opener.current)
     }, ANIMATION.duration)
     return () => clearTimeout(timer)
-  }, [id, isClosing, opener, screenReader])
+  }, [id, isClosing, opener, screenReader, store])
 
   useEffect(() => {
     if (!isTop || Platform.OS !== "android") return

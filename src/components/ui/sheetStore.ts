@@ -1,6 +1,6 @@
-import type { ReactNode, RefObject } from "react"
+import { createContext, type ReactNode, type RefObject, use } from "react"
 import type { View } from "react-native"
-import { create } from "zustand"
+import { createStore, type StoreApi } from "zustand"
 
 export interface SheetProps {
   /** The heading, and the sheet's spoken name. */
@@ -28,7 +28,12 @@ export interface SheetEntry {
   isClosing: boolean
 }
 
-export const useSheetStore = create<{ entries: SheetEntry[] }>(() => ({ entries: [] }))
+interface SheetState {
+  entries: SheetEntry[]
+  showSheet(id: string, props: SheetProps): void
+  closeSheet(id: string): void
+  removeSheet(id: string): void
+}
 
 let lastPressedControl: RefObject<View | null> | null = null
 
@@ -36,27 +41,35 @@ export function rememberPressedControl(control: RefObject<View | null>): void {
   lastPressedControl = control
 }
 
-function updateEntries(update: (entries: SheetEntry[]) => SheetEntry[]): void {
-  useSheetStore.setState(state => ({ entries: update(state.entries) }))
-}
-
-export function showSheet(id: string, props: SheetProps): void {
-  updateEntries(entries => {
-    if (entries.some(entry => entry.id === id)) {
-      return entries.map(entry => (entry.id === id ? { ...entry, props, isClosing: false } : entry))
+/** Each `SheetHost` has its own store, so no sheet outlives the account that opened it. */
+export function createSheetStore(): StoreApi<SheetState> {
+  return createStore<SheetState>((set, get) => {
+    function updateEntry(id: string, changes: Partial<SheetEntry>): void {
+      set({
+        entries: get().entries.map(entry => (entry.id === id ? { ...entry, ...changes } : entry)),
+      })
     }
-    // A sheet that replaces a menu returns focus to the control that opened the menu.
-    const opener = entries.find(entry => entry.isClosing)?.opener ?? lastPressedControl
-    return [...entries, { id, props, opener, isClosing: false }]
+
+    return {
+      entries: [],
+      showSheet(id, props) {
+        const { entries } = get()
+        if (entries.some(entry => entry.id === id))
+          return updateEntry(id, { props, isClosing: false })
+        // A sheet that replaces a menu returns focus to the control that opened the menu.
+        const opener = entries.find(entry => entry.isClosing)?.opener ?? lastPressedControl
+        set({ entries: [...entries, { id, props, opener, isClosing: false }] })
+      },
+      closeSheet: id => updateEntry(id, { isClosing: true }),
+      removeSheet: id => set({ entries: get().entries.filter(entry => entry.id !== id) }),
+    }
   })
 }
 
-export function closeSheet(id: string): void {
-  updateEntries(entries =>
-    entries.map(entry => (entry.id === id ? { ...entry, isClosing: true } : entry))
-  )
-}
+export const SheetStoreContext = createContext<StoreApi<SheetState> | null>(null)
 
-export function removeSheet(id: string): void {
-  updateEntries(entries => entries.filter(entry => entry.id !== id))
+export function useSheetStore(): StoreApi<SheetState> {
+  const store = use(SheetStoreContext)
+  if (!store) throw new Error("useSheetStore requires a SheetHost ancestor")
+  return store
 }
