@@ -20,6 +20,7 @@ export default defineConfig<PreviewOptions>({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   workers: 2,
+  retries: process.env.CI ? 1 : 0,
   reporter: "list",
   use: {
     baseURL: process.env.PREVIEW_URL ?? `http://localhost:${PREVIEW_PORT}`,

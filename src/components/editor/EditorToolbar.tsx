@@ -35,7 +35,7 @@ export function EditorToolbar({ form, children }: EditorToolbarProps): ReactNode
         bottom: bottomInset + 10,
         // In two panes it stays under the text, clear of the classification fields.
         alignSelf: isWide ? "flex-start" : "center",
-        marginStart: isWide ? sideInset + 16 : 0,
+        marginHorizontal: isWide ? sideInset + 16 : 0,
         maxWidth: "94%",
       }}
     >
