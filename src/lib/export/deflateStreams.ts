@@ -1,16 +1,11 @@
 import { Deflate, Inflate } from "fflate"
 
-interface Codec {
-  ondata: (chunk: Uint8Array, isFinal: boolean) => void
-  push(chunk: Uint8Array, isFinal?: boolean): void
-}
-
 /** A readable and writable pair, in the shape of `CompressionStream`, that passes through `codec`. */
 class CodecStream {
   readonly readable: ReadableStream<Uint8Array>
   readonly writable: WritableStream<Uint8Array>
 
-  constructor(codec: Codec) {
+  constructor(codec: Deflate | Inflate) {
     const { readable, writable } = new TransformStream<Uint8Array, Uint8Array>({
       start(controller) {
         codec.ondata = chunk => controller.enqueue(chunk)
